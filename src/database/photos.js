@@ -1,0 +1,63 @@
+import { formatTimestamp, getNextTimestamp } from '../domain/timestamps.js';
+import { SET_PENDING } from './syncState.js';
+
+export function getPhoto(database, photoId) {
+  return database.selectFirst('SELECT * FROM photos WHERE id = $photoId AND deleted_at IS NULL', {
+    photoId,
+  });
+}
+
+export function listPhotos(database, observationId) {
+  return database.selectAll(
+    `SELECT * FROM photos WHERE observation_id = $observationId AND deleted_at IS NULL
+     ORDER BY taken_at, id`,
+    { observationId },
+  );
+}
+
+/** Resolves to false, and stores nothing, if `observationId` has neither observation nor draft. */
+export function createPhoto(database, { nowMs, isProcessing, ...photo }) {
+  return database.write(['photos'], async (transaction) => {
+    const rowCount = await transaction.execute(
+      `INSERT INTO photos (id, observation_id, local_path, width_px, height_px, is_processing,
+         taken_at, created_at, updated_at, upload_state, sync_state)
+       SELECT $id, $observationId, $localPath, $widthPx, $heightPx, $isProcessing,
+         $now, $now, $now, 'local', 'pending'
+       WHERE EXISTS (SELECT 1 FROM observations WHERE id = $observationId AND deleted_at IS NULL)
+         OR EXISTS (SELECT 1 FROM drafts WHERE observation_id = $observationId)`,
+      { ...photo, isProcessing: Number(isProcessing), now: formatTimestamp(nowMs) },
+    );
+    return rowCount === 1;
+  });
+}
+
+export function updatePhotoDrawing(database, { id, drawing, nowMs }) {
+  return database.write(['photos'], async (transaction) => {
+    const photo = await getPhoto(transaction, id);
+    if (!photo) return;
+    await transaction.execute(
+      `UPDATE photos SET drawing_json = $drawing, updated_at = $updatedAt, ${SET_PENDING}
+       WHERE id = $id`,
+      { id, drawing, updatedAt: getNextTimestamp(photo.updatedAt, nowMs) },
+    );
+  });
+}
+
+/** The row stays until its deletion is pushed, unless its observation was never saved. */
+export function deletePhoto(database, { id, nowMs }) {
+  return database.write(['photos'], async (transaction) => {
+    const photo = await getPhoto(transaction, id);
+    if (!photo) return;
+    await transaction.execute(
+      `UPDATE photos SET deleted_at = $deletedAt, updated_at = $deletedAt, local_path = NULL,
+         is_processing = 0, ${SET_PENDING}
+       WHERE id = $id`,
+      { id, deletedAt: getNextTimestamp(photo.updatedAt, nowMs) },
+    );
+    await transaction.execute(
+      `DELETE FROM photos WHERE id = $id
+         AND NOT EXISTS (SELECT 1 FROM observations WHERE id = photos.observation_id)`,
+      { id },
+    );
+  });
+}

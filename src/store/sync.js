@@ -1,0 +1,22 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** Mirrors the state of the sync engine in src/sync. */
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState: {},
+  reducers: { setSyncState: (state, { payload }) => payload },
+});
+
+export const selectSync = syncSlice.selectSlice;
+export const selectIsOnline = (state) => selectSync(state).isOnline;
+
+const createSyncThunk =
+  (methodName) =>
+  (argument) =>
+  (dispatch, getState, { sync }) =>
+    sync[methodName](argument);
+
+export const syncNow = createSyncThunk('syncNow');
+export const downloadFloorPlan = createSyncThunk('downloadFloorPlan');
+export const downloadPhoto = createSyncThunk('downloadPhoto');
+export const freeStorage = createSyncThunk('freeStorage');
