@@ -1,0 +1,17 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../styles/tokens.js';
+
+/** Buttons side by side, stacked when their labels do not fit. */
+export function ButtonRow({ children }) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+});

@@ -1,0 +1,15 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+import { DARK_COLORS, LIGHT_COLORS } from './tokens.js';
+
+export const useIsDark = () => useColorScheme() === 'dark';
+
+export const useColors = () => (useIsDark() ? DARK_COLORS : LIGHT_COLORS);
+
+/** Returns a hook that gives the style sheet `getStyles(colors)` for the current theme. */
+export function createStylesHook(getStyles) {
+  const lightStyles = StyleSheet.create(getStyles(LIGHT_COLORS));
+  const darkStyles = StyleSheet.create(getStyles(DARK_COLORS));
+  return function useStyles() {
+    return useIsDark() ? darkStyles : lightStyles;
+  };
+}
