@@ -1,0 +1,10 @@
+import path from 'node:path';
+import { getDefaultConfig } from 'expo/metro-config.js';
+
+const config = getDefaultConfig(import.meta.dirname);
+
+config.watchFolders = [path.dirname(import.meta.dirname)];
+// expo-sqlite runs on WebAssembly in the browser.
+config.resolver.assetExts.push('wasm');
+
+export default config;

@@ -1,0 +1,28 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { BottomSheet } from '../components/BottomSheet.js';
+import { Button } from '../components/Button.js';
+import { ButtonRow } from '../components/ButtonRow.js';
+import { Text } from '../components/Text.js';
+import { SPACING } from '../styles/tokens.js';
+
+/** The sheet around an inline calendar. */
+export function DatePickerSheet({ label, onDone, onCancel, children }) {
+  return (
+    <BottomSheet label={label} onClose={onCancel}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Text variant="rowTitle" role="heading">
+          {label}
+        </Text>
+        {children}
+        <ButtonRow>
+          <Button variant="secondary" label="Cancel" onPress={() => onCancel()} />
+          <Button label="Done" onPress={onDone} />
+        </ButtonRow>
+      </ScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg },
+});

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { appState } from './appState.js';
+import { DatePicker } from './DatePicker.js';
+import { files } from './files.js';
+import { downloadFile, uploadFile } from './fileTransfers.js';
+import { images } from './images.js';
+import { createNetwork } from './network.js';
+import { secureStore } from './secureStore.js';
+import { signInBrowser } from './signInBrowser.js';
+
+/** Builds the `services` prop of `<App>` from the phone's own facilities. */
+export function createDeviceServices(apiUrl) {
+  return {
+    apiUrl,
+    appVersion: Constants.expoConfig.version,
+    getNowMs: () => Date.now(),
+    createUuid: randomUUID,
+    openSqlite: () => openDatabaseAsync('floornote.db'),
+    keyValueStore: AsyncStorage,
+    secureStore,
+    network: createNetwork(),
+    appState,
+    signInBrowser,
+    files: { ...files, upload: uploadFile, download: downloadFile },
+    images,
+    openSettings,
+    DatePicker,
+  };
+}
