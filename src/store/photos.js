@@ -1,5 +1,36 @@
-import { listPhotos } from '../database/photos.js';
+import * as photos from '../database/photos.js';
+import { MIN_FREE_BYTES } from '../domain/limits.js';
 import { createQueryHook } from './localQueries.js';
 
 /** Takes an observation id. */
-export const usePhotos = createQueryHook('photos', ['photos'], listPhotos);
+export const usePhotos = createQueryHook('photos', ['photos'], photos.listPhotos);
+
+/** Takes `{ observationId, uri, widthPx, heightPx }`. Resolves to whether the photo was attached. */
+export function addPhoto(capture) {
+  return (dispatch, getState, { photoLibrary }) => photoLibrary.addPhoto(capture);
+}
+
+export function retryPhotoProcessing() {
+  return (dispatch, getState, { database }) => photos.requeueUnprocessedPhotos(database);
+}
+
+export function updatePhotoDrawing(id, shapes) {
+  return async (dispatch, getState, { database, services, sync }) => {
+    const drawing = shapes.length > 0 ? shapes : null;
+    await photos.updatePhotoDrawing(database, { id, drawing, nowMs: services.getNowMs() });
+    sync.requestSync();
+  };
+}
+
+export function deletePhoto(id) {
+  return async (dispatch, getState, { database, services, sync }) => {
+    await photos.deletePhoto(database, { id, nowMs: services.getNowMs() });
+    sync.requestSync();
+  };
+}
+
+/** Resolves to whether free space is too low for a capture. */
+export function checkIsStorageLow() {
+  return async (dispatch, getState, { services }) =>
+    (await services.files.getFreeBytes()) < MIN_FREE_BYTES;
+}
