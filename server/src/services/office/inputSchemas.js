@@ -1,0 +1,54 @@
+import { DateTime, Info } from 'luxon';
+import { z } from 'zod';
+import { InputError } from './InputError.js';
+
+/** Error option for a schema: states the expected value and quotes the received one. */
+export const expecting = (expected) => ({
+  error: ({ input }) =>
+    input === undefined ? 'is required' : `must be ${expected}, received ${JSON.stringify(input)}`,
+});
+
+export function createTextSchema(maxLength) {
+  return z
+    .string(expecting('text'))
+    .trim()
+    .normalize('NFC')
+    .max(maxLength, {
+      error: ({ input }) => `must be at most ${maxLength} characters, received ${input.length}`,
+    })
+    .refine((text) => text.isWellFormed() && !text.includes('\0'), 'contains an invalid character');
+}
+
+export function createRequiredTextSchema(maxLength) {
+  return createTextSchema(maxLength).min(1, 'must not be empty');
+}
+
+export const idSchema = z
+  .string(expecting('a UUID'))
+  .trim()
+  .pipe(z.guid(expecting('a UUID')));
+
+export const emailSchema = z
+  .string(expecting('an email address'))
+  .trim()
+  .max(254, 'must be at most 254 characters')
+  .pipe(z.email({ pattern: z.regexes.unicodeEmail, ...expecting('an email address') }));
+
+export const calendarDateSchema = z
+  .string(expecting('a date as YYYY-MM-DD'))
+  .trim()
+  .pipe(z.iso.date(expecting('a date as YYYY-MM-DD')));
+
+export const timeZoneSchema = z
+  .string()
+  .trim()
+  .refine(Info.isValidIANAZone, expecting('an IANA time zone such as Europe/London'))
+  .default(() => DateTime.local().zoneName);
+
+/** Validates named parameters, and throws one InputError with a line for each problem. */
+export function parseInput(shape, input) {
+  const result = z.object(shape).safeParse(input);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
+  throw new InputError(problems.join('\n'));
+}
