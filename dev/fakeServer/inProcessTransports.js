@@ -1,0 +1,69 @@
+import axios, { AxiosError, AxiosHeaders, CanceledError } from 'axios';
+
+function createRequest(method, url, headers, body = {}) {
+  const { pathname, searchParams } = new URL(url);
+  const lowerCaseHeaders = Object.entries(AxiosHeaders.from(headers).toJSON()).map(
+    ([name, value]) => [name.toLowerCase(), value],
+  );
+  return {
+    method,
+    path: pathname,
+    query: Object.fromEntries(searchParams),
+    headers: Object.fromEntries(lowerCaseHeaders),
+    body,
+  };
+}
+
+function rejectOnAbort(signal) {
+  return new Promise((resolve, reject) => {
+    if (signal?.aborted) reject(new CanceledError());
+    signal?.addEventListener('abort', () => reject(new CanceledError()));
+  });
+}
+
+/** Connects the app to `handleRequest` without sockets: an axios adapter and a file transport. */
+export function createInProcessTransports(handleRequest) {
+  async function sendRequest(request, { signal, timeout }) {
+    const abortion = rejectOnAbort(signal);
+    const response = await (signal?.aborted
+      ? abortion
+      : Promise.race([handleRequest(request), abortion]));
+    if (response === 'dropped') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    if (response !== 'unanswered') return response;
+    // An axios timeout fires at once, so that a test need not wait for it.
+    if (!timeout) return abortion;
+    throw new AxiosError(`timeout of ${timeout}ms exceeded`, AxiosError.ECONNABORTED);
+  }
+
+  async function httpAdapter(config) {
+    const request = createRequest(
+      config.method.toUpperCase(),
+      axios.getUri(config),
+      config.headers,
+      config.data ? JSON.parse(config.data) : undefined,
+    );
+    const { status, headers, body } = await sendRequest(request, config);
+    const response = { status, headers, data: body, config };
+    if (!config.validateStatus || config.validateStatus(status)) return response;
+    const code = status < 500 ? AxiosError.ERR_BAD_REQUEST : AxiosError.ERR_BAD_RESPONSE;
+    throw new AxiosError(`Request failed with status code ${status}`, code, config, {}, response);
+  }
+
+  const fileTransport = {
+    async upload({ url, headers, bytes, signal, onProgress }) {
+      onProgress?.(0.5);
+      const request = createRequest('POST', url, headers, { file: bytes });
+      const { status, body } = await sendRequest(request, { signal });
+      onProgress?.(1);
+      return { status, body };
+    },
+    async download({ url, headers, signal, onProgress }) {
+      onProgress?.(0.5);
+      const { status, body } = await sendRequest(createRequest('GET', url, headers), { signal });
+      onProgress?.(1);
+      return { status, bytes: body };
+    },
+  };
+
+  return { httpAdapter, fileTransport };
+}
