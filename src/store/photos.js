@@ -1,5 +1,4 @@
 import * as photos from '../database/photos.js';
-import { MIN_FREE_BYTES } from '../domain/limits.js';
 import { createQueryHook } from './localQueries.js';
 
 /** Takes an observation id. */
@@ -29,8 +28,24 @@ export function deletePhoto(id) {
   };
 }
 
-/** Resolves to whether free space is too low for a capture. */
-export function checkIsStorageLow() {
-  return async (dispatch, getState, { services }) =>
-    (await services.files.getFreeBytes()) < MIN_FREE_BYTES;
+function waitUntilSyncIdle(sync) {
+  return new Promise((resolve) => {
+    const unsubscribe = sync.subscribe(resolveIfIdle);
+    resolveIfIdle(sync.getState());
+
+    function resolveIfIdle({ isSyncing }) {
+      if (isSyncing) return;
+      unsubscribe();
+      resolve();
+    }
+  });
+}
+
+export function syncAndFreeStorage() {
+  return async (dispatch, getState, { sync }) => {
+    await sync.syncNow();
+    // syncNow resolves before the uploads end, and only an uploaded photo can be removed.
+    await waitUntilSyncIdle(sync);
+    await sync.freeStorage();
+  };
 }
