@@ -23,9 +23,15 @@ export function createRequiredTextSchema(maxLength) {
   return createTextSchema(maxLength).min(1, 'must not be empty');
 }
 
+export function createEnumSchema(values) {
+  const error = expecting(`one of ${values.join(', ')}`);
+  return z.string(error).trim().toLowerCase().pipe(z.enum(values, error));
+}
+
 export const idSchema = z
   .string(expecting('a UUID'))
   .trim()
+  .toLowerCase()
   .pipe(z.guid(expecting('a UUID')));
 
 export const emailSchema = z
@@ -37,7 +43,8 @@ export const emailSchema = z
 export const calendarDateSchema = z
   .string(expecting('a date as YYYY-MM-DD'))
   .trim()
-  .pipe(z.iso.date(expecting('a date as YYYY-MM-DD')));
+  .pipe(z.iso.date(expecting('a date as YYYY-MM-DD')))
+  .refine((date) => !date.startsWith('0'), expecting('a date in the year 1000 or later'));
 
 export const timeZoneSchema = z
   .string()

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { InputError } from './InputError.js';
-import { createRequiredTextSchema, expecting } from './inputSchemas.js';
+import { createEnumSchema, createRequiredTextSchema, expecting } from './inputSchemas.js';
 
 const MAX_FIELD_COUNT = 300;
 const MAX_OPTION_COUNT = 500;
@@ -36,7 +36,7 @@ const fieldSchema = z.strictObject(
     // Keys index a plain object of answers, where "constructor" would already have a value.
     key: createRequiredTextSchema(100).refine((key) => !(key in {}), 'is a reserved word'),
     label: createRequiredTextSchema(500),
-    type: z.enum(FIELD_TYPES, expecting(`one of ${FIELD_TYPES.join(', ')}`)),
+    type: createEnumSchema(FIELD_TYPES),
     required: z.boolean(expecting('true or false')).default(false),
     options: orNull(optionsSchema),
     min: orNull(z.number(expecting('a number'))),
