@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { isRenderStale } from '../../domain/viewport.js';
+import { readTransform } from './motion.js';
+
+const IDLE_DELAY_MS = 80;
+
+/**
+ * The transform that React renders layers for. It follows `motion` when that comes to rest, and in
+ * between only when the rendered layers no longer cover the viewport: never once per frame.
+ */
+export function useRenderedTransform({ motion, layout, initialTransform }) {
+  const [transform, setTransform] = useState(initialTransform);
+  const publishedTransform = useSharedValue(initialTransform);
+  const idleTimer = useSharedValue(null);
+
+  useAnimatedReaction(
+    () => readTransform(motion),
+    (currentTransform) => {
+      const publishTransform = () => {
+        const { x, y, zoom } = publishedTransform.get();
+        const isUnchanged =
+          x === currentTransform.x && y === currentTransform.y && zoom === currentTransform.zoom;
+        if (isUnchanged) return;
+        publishedTransform.set(currentTransform);
+        scheduleOnRN(setTransform, currentTransform);
+      };
+      if (idleTimer.get() !== null) clearTimeout(idleTimer.get());
+      if (isRenderStale(publishedTransform.get(), currentTransform, layout)) publishTransform();
+      else idleTimer.set(setTimeout(publishTransform, IDLE_DELAY_MS));
+    },
+    [motion, layout],
+  );
+
+  return transform;
+}

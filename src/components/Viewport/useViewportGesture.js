@@ -1,0 +1,92 @@
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue, withDecay } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { getPanBounds, panBy, zoomBy } from '../../domain/viewport.js';
+import { animateTransform, readTransform, stopMotion, writeTransform } from './motion.js';
+
+const DOUBLE_TAP_ZOOM_FACTOR = 2.5;
+const DOUBLE_TAP_DELAY_MS = 220;
+const LONG_PRESS_DURATION_MS = 450;
+const TAP_SLOP_PX = 12;
+const DOUBLE_TAP_SLOP_PX = 32;
+const DECELERATION = 0.996;
+// A drag that starts this close to the left edge is the system's back swipe.
+const BACK_SWIPE_EDGE_PX = 20;
+
+function createPanGesture({ motion, layout, hasPinched, isDrawing }) {
+  return Gesture.Pan()
+    .withTestId('viewport-pan')
+    .averageTouches(true)
+    .minPointers(isDrawing ? 2 : 1)
+    .hitSlop({ left: isDrawing ? 0 : -BACK_SWIPE_EDGE_PX })
+    .onBegin(() => {
+      stopMotion(motion);
+      hasPinched.set(false);
+    })
+    .onChange(({ changeX, changeY }) => {
+      writeTransform(motion, panBy(readTransform(motion), [changeX, changeY], layout));
+    })
+    .onEnd(({ velocityX, velocityY }, isSuccess) => {
+      // Two fingers never lift at the same instant, which reads as a fling.
+      if (!isSuccess || isDrawing || hasPinched.get()) return;
+      const bounds = getPanBounds(motion.zoom.get(), layout);
+      motion.x.set(withDecay({ velocity: velocityX, deceleration: DECELERATION, clamp: bounds.x }));
+      motion.y.set(withDecay({ velocity: velocityY, deceleration: DECELERATION, clamp: bounds.y }));
+    });
+}
+
+function createPinchGesture({ motion, layout, hasPinched }) {
+  return Gesture.Pinch()
+    .withTestId('viewport-pinch')
+    .onStart(() => hasPinched.set(true))
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      writeTransform(motion, zoomBy(readTransform(motion), scaleChange, [focalX, focalY], layout));
+    });
+}
+
+function createDoubleTapGesture({ motion, layout, isDrawing }) {
+  return Gesture.Tap()
+    .withTestId('viewport-double-tap')
+    .enabled(!isDrawing)
+    .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_DELAY_MS)
+    .maxDistance(DOUBLE_TAP_SLOP_PX)
+    .onStart(({ x, y }) => {
+      const transform = readTransform(motion);
+      const nextTransform =
+        transform.zoom < layout.maxZoom
+          ? zoomBy(transform, DOUBLE_TAP_ZOOM_FACTOR, [x, y], layout)
+          : layout.fittedTransform;
+      animateTransform(motion, nextTransform);
+    });
+}
+
+function createTapGesture(onTap) {
+  return Gesture.Tap()
+    .withTestId('viewport-tap')
+    .enabled(Boolean(onTap))
+    .maxDistance(TAP_SLOP_PX)
+    .onStart(({ x, y }) => scheduleOnRN(onTap, [x, y]));
+}
+
+function createLongPressGesture(onLongPress) {
+  return Gesture.LongPress()
+    .withTestId('viewport-long-press')
+    .enabled(Boolean(onLongPress))
+    .minDuration(LONG_PRESS_DURATION_MS)
+    .maxDistance(TAP_SLOP_PX)
+    .onStart(({ x, y, numberOfPointers }) => {
+      if (numberOfPointers === 1) scheduleOnRN(onLongPress, [x, y]);
+    });
+}
+
+export function useViewportGesture({ viewport, strokeGesture, isDrawing, onTap, onLongPress }) {
+  const hasPinched = useSharedValue(false);
+  const options = { motion: viewport.motion, layout: viewport.layout, hasPinched, isDrawing };
+  const dragGestures = [createPanGesture(options), createPinchGesture(options), strokeGesture];
+  return Gesture.Race(
+    Gesture.Simultaneous(...dragGestures.filter(Boolean)),
+    createLongPressGesture(onLongPress),
+    Gesture.Exclusive(createDoubleTapGesture(options), createTapGesture(onTap)),
+  );
+}
