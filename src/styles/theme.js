@@ -1,7 +1,14 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS } from './tokens.js';
 
-export const useIsDark = () => useColorScheme() === 'dark';
+/** Set to true around a screen that is dark in both themes, such as the camera. */
+export const ForcedDarkContext = createContext(false);
+
+export function useIsDark() {
+  const isForcedDark = use(ForcedDarkContext);
+  return useColorScheme() === 'dark' || isForcedDark;
+}
 
 export const useColors = () => (useIsDark() ? DARK_COLORS : LIGHT_COLORS);
 

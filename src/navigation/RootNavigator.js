@@ -1,0 +1,30 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { AssignmentDetailScreen } from '../screens/AssignmentDetail/AssignmentDetailScreen.js';
+import { SignInScreen } from '../screens/SignIn/SignInScreen.js';
+import { selectSession } from '../store/session.js';
+import { TabNavigator } from './TabNavigator.js';
+import { useNavigationTheme } from './useNavigationTheme.js';
+
+const Stack = createNativeStackNavigator();
+const DOCUMENT_TITLE = { formatter: () => 'Floornote' };
+
+export function RootNavigator() {
+  const theme = useNavigationTheme();
+  const isMotionReduced = useReducedMotion();
+  const isSignedIn = useSelector((state) => selectSession(state).status === 'signedIn');
+
+  if (!isSignedIn) return <SignInScreen />;
+  return (
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet.js';
+import { DiscardWorkSheet } from '../../components/DiscardWorkSheet.js';
+import { describeUnsyncedWork, getPendingCount } from '../../domain/unsyncedWork.js';
+import { useCommand } from '../../hooks/useCommand.js';
+import { useSyncNow } from '../../hooks/useSyncNow.js';
+import { selectSession, signOut } from '../../store/session.js';
+
+function getWarningTitle(pendingCount) {
+  if (pendingCount === 0) return 'You have unsaved drafts';
+  return pendingCount === 1 ? '1 change is not synced' : `${pendingCount} changes are not synced`;
+}
+
+export function SignOutSheet({ unsyncedWork, onClose }) {
+  const navigation = useNavigation();
+  const { isErased } = useSelector(selectSession);
+  const [startSync] = useSyncNow();
+  const [runSignOut, isSigningOut] = useCommand(signOut, 'Signing out did not work. Try again.');
+  const work = describeUnsyncedWork(unsyncedWork);
+  const pendingCount = getPendingCount(unsyncedWork);
+
+  function showUnsyncedWork() {
+    onClose();
+    navigation.navigate('Sync');
+    startSync();
+  }
+
+  if (!work) {
+    const label = isErased ? 'Clear this phone' : 'Sign out';
+    return (
+      <ConfirmationSheet
+        icon="log-out-outline"
+        tone="primary"
+        title={`${label}?`}
+        message="Nothing is waiting to sync. Assignments, plans and photos are removed from this phone."
+        actions={[{ variant: 'danger', label, isBusy: isSigningOut, onPress: () => runSignOut() }]}
+        onCancel={onClose}
+      />
+    );
+  }
+
+  const safeLabel = pendingCount > 0 ? 'Sync first' : 'Review drafts';
+  return (
+    <DiscardWorkSheet
+      unsyncedWork={unsyncedWork}
+      title={getWarningTitle(pendingCount)}
+      message={`Signing out removes ${work} from this phone. They cannot be recovered.`}
+      safeAction={!isErased && { label: safeLabel, onPress: showUnsyncedWork }}
+      continueLabel="Sign out anyway"
+      discardLabel="Delete and sign out"
+      isDiscarding={isSigningOut}
+      onDiscard={() => runSignOut()}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { IconText } from '../../components/IconText.js';
+import { SectionHeader } from '../../components/SectionHeader.js';
+import { Text } from '../../components/Text.js';
+import { formatCount } from '../../domain/text.js';
+import { SPACING } from '../../styles/tokens.js';
+
+function CountCard({ count, noun, title }) {
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={formatCount(count, `pending ${noun}`)}
+      style={styles.card}
+    >
+      <Text variant="heading">{count}</Text>
+      <Text variant="caption" color="textSecondary">
+        {title}
+      </Text>
+    </Card>
+  );
+}
+
+export function PendingCounts({ unsyncedWork }) {
+  const { observationCount, photoCount, draftPhotoCount, statusCount } = unsyncedWork;
+  return (
+    <>
+      <SectionHeader title="Waiting to upload" />
+      <View style={styles.row}>
+        <CountCard count={observationCount} noun="observation" title="Observations" />
+        <CountCard count={photoCount} noun="photo" title="Photos" />
+      </View>
+      {statusCount > 0 && (
+        <View style={styles.note}>
+          <IconText icon="flag-outline">
+            {formatCount(statusCount, 'status change')} to send
+          </IconText>
+        </View>
+      )}
+      {draftPhotoCount > 0 && (
+        <View style={styles.note}>
+          <IconText icon="camera-outline">
+            {formatCount(draftPhotoCount, 'photo')} will upload once you save the observation.
+          </IconText>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  card: { flexGrow: 1, flexBasis: 120, padding: 14 },
+  note: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
+});

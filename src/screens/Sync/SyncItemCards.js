@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button.js';
+import { IconButton } from '../../components/IconButton.js';
+import { ItemCard } from '../../components/ItemCard.js';
+import { useCommand } from '../../hooks/useCommand.js';
+import { useSyncNow } from '../../hooks/useSyncNow.js';
+import { useObservation } from '../../store/observations.js';
+import { dismissNotifications } from '../../store/syncItems.js';
+import { describeFailedItem, describeNotification } from './describeSyncItems.js';
+
+const DISMISS_FAILURE_MESSAGE = 'That could not be dismissed. Try again.';
+
+/** Opens the observation if it still exists, otherwise its assignment. */
+function useOpenRecord({ assignmentId, observationId = null }) {
+  const navigation = useNavigation();
+  const observation = useObservation(observationId);
+  if (observation) return () => navigation.navigate('Observation', { assignmentId, observationId });
+  if (assignmentId) return () => navigation.navigate('AssignmentDetail', { assignmentId });
+  return undefined;
+}
+
+export function FailedItemCard({ item, nowMs }) {
+  const [startSync] = useSyncNow();
+  const openRecord = useOpenRecord(item);
+  return (
+    <ItemCard
+      icon="alert-circle"
+      tone="danger"
+      onPress={openRecord}
+      trailing={<Button variant="link" isCompact label="Retry" onPress={startSync} />}
+      {...describeFailedItem(item, nowMs)}
+    />
+  );
+}
+
+export function NotificationCard({ notification }) {
+  const [dismiss] = useCommand(dismissNotifications, DISMISS_FAILURE_MESSAGE);
+  const openRecord = useOpenRecord(notification.details);
+  const description = describeNotification(notification);
+  return (
+    <ItemCard
+      tone="warning"
+      onPress={openRecord}
+      trailing={
+        <IconButton
+          icon="close"
+          color="textSecondary"
+          label={`Dismiss: ${description.title}`}
+          onPress={() => dismiss([notification.id])}
+        />
+      }
+      {...description}
+    />
+  );
+}
+
+export function DismissAllButton({ notifications }) {
+  const [dismiss] = useCommand(dismissNotifications, DISMISS_FAILURE_MESSAGE);
+  const ids = notifications.map(({ id }) => id);
+  return <Button variant="link" label="Dismiss all" onPress={() => dismiss(ids)} />;
+}
