@@ -48,3 +48,14 @@ export function discardDraft(database, observationId) {
     );
   });
 }
+
+/** For a form without changes. A draft that holds photos stays, so that they are not lost. */
+export function discardUnchangedDraft(database, observationId) {
+  return database.write(['drafts'], (transaction) =>
+    transaction.execute(
+      `DELETE FROM drafts WHERE observation_id = $observationId
+         AND NOT (is_new AND EXISTS (SELECT 1 FROM photos WHERE observation_id = $observationId))`,
+      { observationId },
+    ),
+  );
+}

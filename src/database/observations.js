@@ -1,10 +1,10 @@
+import { NO_PLACEMENT } from '../domain/observationContent.js';
 import { formatTimestamp, getNextTimestamp } from '../domain/timestamps.js';
 import { getAssignment, writeAssignmentStatus } from './assignments.js';
 import { getFloorPlan } from './floorPlans.js';
 import { SET_PENDING } from './syncState.js';
 
 const RECENT_OBSERVATION_COUNT = 200;
-const NO_POSITION = { floorPlanId: null, pinX: null, pinY: null, drawing: null };
 
 export function getObservation(database, observationId) {
   return database.selectFirst(
@@ -73,10 +73,16 @@ export async function getNextObservationNumber(database, assignmentId) {
   return maxNumber + 1;
 }
 
+/** The number of a saved observation, or the number that it would get if it were saved now. */
+export async function getDisplayedNumber(database, { assignmentId, observationId }) {
+  const observation = await getObservation(database, observationId);
+  return observation?.number ?? getNextObservationNumber(database, assignmentId);
+}
+
 /** The office may have deleted the plan while the form was open. */
 async function dropMissingPlan(transaction, content) {
   const floorPlan = await getFloorPlan(transaction, content.floorPlanId);
-  return floorPlan ? content : { ...content, ...NO_POSITION };
+  return floorPlan ? content : { ...content, ...NO_PLACEMENT };
 }
 
 function deleteDraftRow(transaction, observationId) {
