@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { AssignmentDetailScreen } from '../screens/AssignmentDetail/AssignmentDetailScreen.js';
+import { ObservationScreen } from '../screens/Observation/ObservationScreen.js';
 import { SignInScreen } from '../screens/SignIn/SignInScreen.js';
 import { selectSession } from '../store/session.js';
 import { TabNavigator } from './TabNavigator.js';
@@ -24,6 +25,7 @@ export function RootNavigator() {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
+        <Stack.Screen name="Observation" component={ObservationScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
