@@ -3,7 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { AssignmentDetailScreen } from '../screens/AssignmentDetail/AssignmentDetailScreen.js';
+import { CameraScreen } from '../screens/Camera/CameraScreen.js';
 import { ObservationScreen } from '../screens/Observation/ObservationScreen.js';
+import { PhotoViewerScreen } from '../screens/PhotoViewer/PhotoViewerScreen.js';
 import { SignInScreen } from '../screens/SignIn/SignInScreen.js';
 import { selectSession } from '../store/session.js';
 import { TabNavigator } from './TabNavigator.js';
@@ -26,6 +28,12 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
         <Stack.Screen name="Observation" component={ObservationScreen} />
+        <Stack.Screen name="Camera" component={CameraScreen} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

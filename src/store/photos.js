@@ -13,9 +13,8 @@ export function retryPhotoProcessing() {
   return (dispatch, getState, { database }) => photos.requeueUnprocessedPhotos(database);
 }
 
-export function updatePhotoDrawing(id, shapes) {
+export function updatePhotoDrawing(id, drawing) {
   return async (dispatch, getState, { database, services, sync }) => {
-    const drawing = shapes.length > 0 ? shapes : null;
     await photos.updatePhotoDrawing(database, { id, drawing, nowMs: services.getNowMs() });
     sync.requestSync();
   };
