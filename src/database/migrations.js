@@ -8,6 +8,15 @@ const SYNC_COLUMNS = `
   next_attempt_at TEXT`;
 
 const INITIAL_SCHEMA = `
+-- At most one row: the user whose data this database holds.
+CREATE TABLE data_owner (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  user_json TEXT NOT NULL,
+  database_epoch TEXT,
+  -- Set when synced rows may differ from the server in ways that an incremental pull would miss.
+  is_full_pull_required INTEGER NOT NULL DEFAULT 0
+);
+
 CREATE TABLE templates (
   id TEXT NOT NULL,
   version INTEGER NOT NULL,
@@ -47,6 +56,8 @@ CREATE TABLE floor_plans (
   height_px INTEGER NOT NULL,
   -- A directory with the image and all tiles. NULL until every file is complete.
   local_path TEXT,
+  -- The directory of an incomplete download, which the next attempt resumes.
+  download_path TEXT,
   thumbnail_path TEXT,
   created_at TEXT NOT NULL,
   updated_at TEXT NOT NULL
@@ -140,7 +151,7 @@ END;
 
 CREATE TRIGGER release_deleted_plan_files AFTER DELETE ON floor_plans BEGIN
   INSERT INTO obsolete_files
-  SELECT value FROM json_each(json_array(OLD.local_path, OLD.thumbnail_path))
+  SELECT value FROM json_each(json_array(OLD.local_path, OLD.download_path, OLD.thumbnail_path))
   WHERE value IS NOT NULL ON CONFLICT DO NOTHING;
 END;
 
