@@ -23,7 +23,7 @@ function rejectOnAbort(signal) {
 
 /** Connects the app to `handleRequest` without sockets: an axios adapter and a file transport. */
 export function createInProcessTransports(handleRequest) {
-  async function sendRequest(request, { signal, timeout }) {
+  async function sendRequest(request, { signal, timeout, transitional }) {
     const abortion = rejectOnAbort(signal);
     const response = await (signal?.aborted
       ? abortion
@@ -32,7 +32,8 @@ export function createInProcessTransports(handleRequest) {
     if (response !== 'unanswered') return response;
     // An axios timeout fires at once, so that a test need not wait for it.
     if (!timeout) return abortion;
-    throw new AxiosError(`timeout of ${timeout}ms exceeded`, AxiosError.ECONNABORTED);
+    const code = transitional.clarifyTimeoutError ? AxiosError.ETIMEDOUT : AxiosError.ECONNABORTED;
+    throw new AxiosError(`timeout of ${timeout}ms exceeded`, code);
   }
 
   async function httpAdapter(config) {
