@@ -1,0 +1,75 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createTestServer, pressButton, renderSignedInApp, typeText } from './renderApp.js';
+
+/** A signed-in app on the detail screen of an assignment with one observation and its photos. */
+export async function renderAssignment({ photos = [], status = 'in_progress' } = {}) {
+  const server = createTestServer();
+  const { office } = server;
+  const assignment = office.addAssignment({ siteName: 'Harbour Point', status });
+  const observation = office.addObservation({ assignmentId: assignment.id });
+  const serverPhotos = photos.map((fields, index) =>
+    office.addPhoto({
+      observationId: observation.id,
+      takenAt: new Date(Date.UTC(2027, 0, 4, 9, index)).toISOString(),
+      ...fields,
+    }),
+  );
+  const app = await renderSignedInApp({ server });
+  await openAssignment();
+  return { ...app, office, assignment, serverPhotos };
+}
+
+/** Like `renderAssignment`, but on the form of the saved observation. */
+export async function renderObservationForm(options) {
+  const app = await renderAssignment(options);
+  await openObservation();
+  return app;
+}
+
+export const openAssignment = () => pressButton(/^Harbour Point/);
+export const openObservation = () => pressButton(/^Observation 1,/);
+
+/** Goes from the form of an unchanged observation to the tabs. */
+export async function returnToTabs() {
+  await pressButton('Back');
+  await pressButton('Back');
+}
+
+/** Takes a photo from the form, and resolves once the form is back. */
+export async function takePhoto() {
+  await pressButton('Add photo');
+  await pressButton('Take photo');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Close camera' })).toBeNull());
+}
+
+/** Resolves once the photo has a thumbnail and is no longer being processed. */
+export const findPhotoTile = (ordinal = 1) =>
+  screen.findByRole('button', { name: `Photo ${ordinal}` });
+
+export async function createObservationWithPhoto(title) {
+  await pressButton('Add observation');
+  await typeText('Title, required', title);
+  await takePhoto();
+  await pressButton('Save observation');
+  await screen.findByRole('button', { name: new RegExp(`^Observation \\d+, ${title}`) });
+}
+
+/** The file that the first visible thumbnail shows, or undefined if its URI leads nowhere. */
+export function getThumbnailFile(device) {
+  const [thumbnail] = screen.getAllByTestId('photo-thumbnail');
+  return device.disk.findByUri(thumbnail.props.source[0].uri);
+}
+
+/** Keeps each resize from finishing until `resume()`. */
+export function suspendResize(device) {
+  const { images } = device.services;
+  const { resizePhoto } = images;
+  let resume;
+  const resumed = new Promise((resolve) => (resume = resolve));
+  const spy = jest.spyOn(images, 'resizePhoto').mockImplementation(async (...parameters) => {
+    const result = await resizePhoto(...parameters);
+    await resumed;
+    return result;
+  });
+  return { spy, resume };
+}
