@@ -10,10 +10,18 @@ const MIN_MAX_ZOOM = 4;
 const MAX_MAX_ZOOM = 100;
 
 /**
- * `maxImageWidth` is the image's width on the screen at full zoom. `overscroll` is the fraction of
- * the viewport by which an image edge can be dragged inwards. `insets` surround the fitted image.
+ * `maxImageWidth` is the image's width on the screen at full zoom. `insets` surround the fitted
+ * image, whose centre is the layout's `center`. With `canCenterEdges` every image point can be
+ * dragged to that centre; otherwise the image's edges stop at the viewport's.
  */
-export function createLayout({ size, imageSize, maxImageWidth, overscroll, insets, pixelRatio }) {
+export function createLayout({
+  size,
+  imageSize,
+  maxImageWidth,
+  canCenterEdges,
+  insets,
+  pixelRatio,
+}) {
   const availableWidth = size.width - insets.left - insets.right;
   const availableHeight = size.height - insets.top - insets.bottom;
   const scale = Math.min(availableWidth / imageSize.width, availableHeight / imageSize.height);
@@ -22,17 +30,15 @@ export function createLayout({ size, imageSize, maxImageWidth, overscroll, inset
     Math.round(Math.max(1, Math.round(length)) * pixelRatio) / pixelRatio;
   const fittedWidth = snapLength(imageSize.width * scale);
   const fittedHeight = snapLength(imageSize.height * scale);
+  const center = [insets.left + availableWidth / 2, insets.top + availableHeight / 2];
   return {
     ...size,
+    center,
     fittedWidth,
     fittedHeight,
-    fittedTransform: {
-      x: insets.left + (availableWidth - fittedWidth) / 2,
-      y: insets.top + (availableHeight - fittedHeight) / 2,
-      zoom: 1,
-    },
+    fittedTransform: { x: center[0] - fittedWidth / 2, y: center[1] - fittedHeight / 2, zoom: 1 },
     maxZoom: clamp(maxImageWidth / fittedWidth, MIN_MAX_ZOOM, MAX_MAX_ZOOM),
-    overscroll,
+    canCenterEdges,
   };
 }
 
@@ -51,20 +57,21 @@ export function getRenderedRect(layout) {
   return expandRect(getViewportRect(layout), OVERSCAN_PX);
 }
 
-function getAxisBounds(imageLength, viewportLength, overscroll) {
+function getAxisBounds(imageLength, viewportLength, center, canCenterEdges) {
   'worklet';
-  const max = viewportLength * overscroll;
-  const min = viewportLength - max - imageLength;
-  const center = (min + max) / 2;
-  return min <= max ? [min, max] : [center, center];
+  if (canCenterEdges) return [center - imageLength, center];
+  if (imageLength > viewportLength) return [viewportLength - imageLength, 0];
+  const offset = clamp(center - imageLength / 2, 0, viewportLength - imageLength);
+  return [offset, offset];
 }
 
 /** Returns the `[min, max]` range of the transform's `x` and `y` at `zoom`. */
 export function getPanBounds(zoom, layout) {
   'worklet';
+  const { width, height, fittedWidth, fittedHeight, center, canCenterEdges } = layout;
   return {
-    x: getAxisBounds(layout.fittedWidth * zoom, layout.width, layout.overscroll),
-    y: getAxisBounds(layout.fittedHeight * zoom, layout.height, layout.overscroll),
+    x: getAxisBounds(fittedWidth * zoom, width, center[0], canCenterEdges),
+    y: getAxisBounds(fittedHeight * zoom, height, center[1], canCenterEdges),
   };
 }
 
@@ -88,11 +95,11 @@ export function zoomBy(transform, factor, [focalX, focalY], layout) {
   return panBy({ x, y, zoom }, [0, 0], layout);
 }
 
-/** The transform that shows the normalised `point` at `screenPoint`. */
-export function alignPoint({ point, screenPoint, zoom }, layout) {
+/** The transform that shows the normalised `point` at the layout's centre. */
+export function centerPoint({ point, zoom }, layout) {
   const origin = { x: 0, y: 0, zoom: clamp(zoom, 1, layout.maxZoom) };
   const [x, y] = projectPoint(point, getFrame(origin, layout));
-  return panBy(origin, [screenPoint[0] - x, screenPoint[1] - y], layout);
+  return panBy(origin, [layout.center[0] - x, layout.center[1] - y], layout);
 }
 
 /** Whether layers rendered for `renderedTransform` are too coarse or too small for `transform`. */

@@ -26,14 +26,26 @@ const getFontSize = (number) => (number < 100 ? 14 : number < 1000 ? 12 : 9);
  * A numbered pin, or with `isDraft` a dashed one. It positions itself with its tip on the top left
  * corner of its parent, or on `point`. Its text ignores the font scale, like the plan's own labels.
  */
-export function Pin({ number, severity, isDraft, isSelected, point = [0, 0], children, ...props }) {
+export function Pin({
+  number,
+  severity,
+  isDraft,
+  isSelected,
+  point = [0, 0],
+  opacity,
+  children,
+  ...props
+}) {
   const scale = isSelected ? SELECTED_SCALE : 1;
   const [width, height] = [PIN_SIZE.width * scale, PIN_SIZE.height * scale];
   const colors = SEVERITY_COLORS[severity];
   const paint = isDraft ? DRAFT_PAINT : { fill: colors.background, stroke: FIXED_COLORS.white };
   return (
     <View
-      style={[styles.pin, { width, height, left: point[0] - width / 2, top: point[1] - height }]}
+      style={[
+        styles.pin,
+        { width, height, opacity, left: point[0] - width / 2, top: point[1] - height },
+      ]}
       {...props}
     >
       <Svg width={width} height={height} viewBox={`0 0 ${PIN_SIZE.width} ${PIN_SIZE.height}`}>

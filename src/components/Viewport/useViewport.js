@@ -1,31 +1,22 @@
 import { useMemo, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { getRectCenter, normalizePoint } from '../../domain/geometry.js';
-import {
-  alignPoint,
-  createLayout,
-  getFrame,
-  getViewportRect,
-  panBy,
-  zoomBy,
-} from '../../domain/viewport.js';
+import { normalizePoint } from '../../domain/geometry.js';
+import { centerPoint, createLayout, getFrame, panBy, zoomBy } from '../../domain/viewport.js';
 import { animateTransform, readTransform, writeTransform } from './motion.js';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
-const getScreenCenter = (layout) => getRectCenter(getViewportRect(layout));
-
 /**
  * The state and commands of a `<Viewport>` for one image; give the owner a `key` per image.
- * See createLayout for `maxImageWidth`, `overscroll` and `insets`. The image starts fitted, or
- * centred on `initialFocus`, a normalised `{ point, zoom }`.
+ * See createLayout for `maxImageWidth`, `canCenterEdges` and `insets`. The image starts fitted, or
+ * centred on `initialFocus`, a normalised `{ point, zoom }`. Commands need `layout` to be measured.
  */
 export function useViewport({
   widthPx,
   heightPx,
   maxImageWidth = widthPx,
-  overscroll = 0,
+  canCenterEdges = false,
   insets = NO_INSETS,
   initialFocus,
 }) {
@@ -36,14 +27,7 @@ export function useViewport({
   const [{ layout, initialTransform }, setMeasurement] = useState({ layout: null });
 
   const getCurrentFrame = () => getFrame(readTransform(motion), layout);
-  const getCenterPoint = () => normalizePoint(getScreenCenter(layout), getCurrentFrame());
-
-  function getFocusAfterResize() {
-    if (!layout) return initialFocus;
-    const { fittedTransform } = layout;
-    const isFitted = zoom.get() === 1 && y.get() === fittedTransform.y;
-    return isFitted ? undefined : { point: getCenterPoint(), zoom: zoom.get() };
-  }
+  const getCenterPoint = () => normalizePoint(layout.center, getCurrentFrame());
 
   function handleLayout({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
@@ -55,22 +39,19 @@ export function useViewport({
       size: { width, height },
       imageSize: { width: widthPx, height: heightPx },
       maxImageWidth,
-      overscroll,
+      canCenterEdges,
       insets,
       pixelRatio: PixelRatio.get(),
     });
-    const focus = getFocusAfterResize();
-    const transform = focus
-      ? alignPoint({ ...focus, screenPoint: getScreenCenter(nextLayout) }, nextLayout)
-      : nextLayout.fittedTransform;
+    const focus = layout ? { point: getCenterPoint(), zoom: zoom.get() } : initialFocus;
+    const transform = focus ? centerPoint(focus, nextLayout) : nextLayout.fittedTransform;
     writeTransform(motion, transform);
     setMeasurement({ layout: nextLayout, initialTransform: transform });
   }
 
-  /** Moves the normalised `point` to `screenPoint`, zooming in to `minZoom` if necessary. */
-  function showPoint(point, { screenPoint = getScreenCenter(layout), minZoom = 1 } = {}) {
-    const focus = { point, screenPoint, zoom: Math.max(zoom.get(), minZoom) };
-    animateTransform(motion, alignPoint(focus, layout));
+  /** Centres the normalised `point`, zooming in to `minZoom` if necessary. */
+  function showPoint(point, minZoom = 1) {
+    animateTransform(motion, centerPoint({ point, zoom: Math.max(zoom.get(), minZoom) }, layout));
   }
 
   return {
@@ -79,11 +60,12 @@ export function useViewport({
     motion,
     handleLayout,
     getFrame: getCurrentFrame,
+    getZoom: () => zoom.get(),
     getCenterPoint,
     showPoint,
     fitImage: () => animateTransform(motion, layout.fittedTransform),
     panBy: (delta) => animateTransform(motion, panBy(readTransform(motion), delta, layout)),
-    zoomBy: (factor, focalPoint = getScreenCenter(layout)) =>
-      animateTransform(motion, zoomBy(readTransform(motion), factor, focalPoint, layout)),
+    zoomBy: (factor) =>
+      animateTransform(motion, zoomBy(readTransform(motion), factor, layout.center, layout)),
   };
 }

@@ -9,11 +9,12 @@ const DOUBLE_TAP_DELAY_MS = 220;
 const LONG_PRESS_DURATION_MS = 450;
 const TAP_SLOP_PX = 12;
 const DOUBLE_TAP_SLOP_PX = 32;
+const MIN_SWIPE_PX = 50;
 const DECELERATION = 0.996;
 // A drag that starts this close to the left edge is the system's back swipe.
 const BACK_SWIPE_EDGE_PX = 20;
 
-function createPanGesture({ motion, layout, hasPinched, isDrawing }) {
+function createPanGesture({ motion, layout, hasPinched, isDrawing, onSwipe }) {
   return Gesture.Pan()
     .withTestId('viewport-pan')
     .averageTouches(true)
@@ -26,9 +27,13 @@ function createPanGesture({ motion, layout, hasPinched, isDrawing }) {
     .onChange(({ changeX, changeY }) => {
       writeTransform(motion, panBy(readTransform(motion), [changeX, changeY], layout));
     })
-    .onEnd(({ velocityX, velocityY }, isSuccess) => {
+    .onEnd(({ velocityX, velocityY, translationX, translationY }, isSuccess) => {
       // Two fingers never lift at the same instant, which reads as a fling.
       if (!isSuccess || isDrawing || hasPinched.get()) return;
+      const isSwipe = Math.abs(translationX) > Math.max(MIN_SWIPE_PX, Math.abs(translationY));
+      if (onSwipe && isSwipe && motion.zoom.get() === 1) {
+        scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1);
+      }
       const bounds = getPanBounds(motion.zoom.get(), layout);
       motion.x.set(withDecay({ velocity: velocityX, deceleration: DECELERATION, clamp: bounds.x }));
       motion.y.set(withDecay({ velocity: velocityY, deceleration: DECELERATION, clamp: bounds.y }));
@@ -80,9 +85,17 @@ function createLongPressGesture(onLongPress) {
     });
 }
 
-export function useViewportGesture({ viewport, strokeGesture, isDrawing, onTap, onLongPress }) {
+export function useViewportGesture({
+  viewport,
+  strokeGesture,
+  isDrawing,
+  onTap,
+  onLongPress,
+  onSwipe,
+}) {
   const hasPinched = useSharedValue(false);
-  const options = { motion: viewport.motion, layout: viewport.layout, hasPinched, isDrawing };
+  const { motion, layout } = viewport;
+  const options = { motion, layout, hasPinched, isDrawing, onSwipe };
   const dragGestures = [createPanGesture(options), createPinchGesture(options), strokeGesture];
   return Gesture.Race(
     Gesture.Simultaneous(...dragGestures.filter(Boolean)),

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { PlacementEditor } from './PlacementEditor.js';
+import { PlanLoader } from './PlanLoader.js';
+
+/** Changes the level, pin or drawing of the observation in the form, and returns the placement. */
+export function PlanPlacementScreen({ route, navigation }) {
+  const { assignmentId, observationId, number, severity, placement } = route.params;
+  const [floorPlanId, setFloorPlanId] = useState(placement.floorPlanId);
+
+  return (
+    <PlanLoader
+      assignmentId={assignmentId}
+      floorPlanId={floorPlanId}
+      onSelectPlan={setFloorPlanId}
+      renderPlan={(level) => (
+        <PlacementEditor
+          key={level.floorPlan.id}
+          level={level}
+          observation={{ id: observationId, number, severity }}
+          placement={placement}
+          onSubmit={(result) =>
+            navigation.popTo('Observation', { placement: result }, { merge: true })
+          }
+        />
+      )}
+    />
+  );
+}

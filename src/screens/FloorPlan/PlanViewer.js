@@ -1,0 +1,102 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { DrawingHeader } from '../../components/Drawing/DrawingHeader.js';
+import { DrawingToolbar } from '../../components/Drawing/DrawingToolbar.js';
+import { useDrawingEditor } from '../../components/Drawing/useDrawingEditor.js';
+import { canAddObservation } from '../../domain/assignmentStatus.js';
+import { createDrawingPlacement, createPlacement } from '../../domain/placement.js';
+import { useServices } from '../../hooks/useServices.js';
+import { BrowsingControls } from './BrowsingControls.js';
+import { PlanCanvas } from './PlanCanvas.js';
+import { PlanHeader } from './PlanHeader.js';
+import { PlacingToolbar } from './PlanToolbars.js';
+import { playPinHaptic } from './playPinHaptic.js';
+import { usePinSelection } from './usePinSelection.js';
+import { usePlanMarks } from './usePlanMarks.js';
+import { usePlanViewport } from './usePlanViewport.js';
+
+export const BROWSING = { mode: 'browsing' };
+
+/** One downloaded plan. `activity` is `{ mode, similarPin }`; see PlanCanvas for the modes. */
+export function PlanViewer({ level, activity, onChangeActivity }) {
+  const { assignment, floorPlan, observations } = level;
+  const navigation = useNavigation();
+  const { createUuid } = useServices();
+  const viewport = usePlanViewport(floorPlan);
+  const editor = useDrawingEditor(null);
+  const marks = usePlanMarks({ floorPlan, observations });
+  const selection = usePinSelection({ pins: marks.pins, viewport, onOpenDraft: openObservation });
+  const canAdd = canAddObservation(assignment);
+  const { mode, similarPin } = canAdd ? activity : BROWSING;
+
+  function startActivity(nextActivity) {
+    selection.clearSelection();
+    editor.resetShapes(null);
+    onChangeActivity(nextActivity);
+  }
+
+  const startBrowsing = () => startActivity(BROWSING);
+
+  function openObservation(observationId, params) {
+    startBrowsing();
+    navigation.navigate('Observation', { assignmentId: assignment.id, observationId, ...params });
+  }
+
+  function addObservation(placement) {
+    playPinHaptic();
+    openObservation(createUuid(), { placement, similarToId: similarPin?.id });
+  }
+
+  const placePin = (point) => addObservation(createPlacement(floorPlan.id, point));
+
+  // Android's back button, the only action without a source, first closes what covers the plan.
+  usePreventRemove(mode === 'placing' || Boolean(selection.selectedPin), ({ data: { action } }) => {
+    if (action.source) navigation.dispatch(action);
+    else startBrowsing();
+  });
+
+  return (
+    <>
+      {mode === 'drawing' ? (
+        <DrawingHeader
+          title={`Draw on ${floorPlan.levelLabel}`}
+          editor={editor}
+          onCancel={startBrowsing}
+          onSave={() => addObservation(createDrawingPlacement(floorPlan.id, editor.shapes))}
+        />
+      ) : (
+        <PlanHeader level={level} />
+      )}
+      <PlanCanvas
+        floorPlan={floorPlan}
+        viewport={viewport}
+        editor={editor}
+        mode={mode}
+        marks={marks}
+        selectedId={selection.selectedPin?.id}
+        onTap={selection.handleTap}
+        onLongPress={canAdd ? placePin : undefined}
+        onOpenGroup={selection.handleOpenGroup}
+      >
+        {mode === 'browsing' && (
+          <BrowsingControls
+            level={level}
+            layout={viewport.layout}
+            pinCount={marks.pins.length}
+            selection={selection}
+            onOpen={openObservation}
+            onDraw={() => startActivity({ mode: 'drawing' })}
+            onPin={(pin) => startActivity({ mode: 'placing', similarPin: pin })}
+          />
+        )}
+        {mode === 'placing' && (
+          <PlacingToolbar
+            hint={similarPin ? `Where is the next one like ${similarPin.number}?` : undefined}
+            secondaryAction={{ variant: 'plain', label: 'Cancel', onPress: startBrowsing }}
+            onPlace={() => placePin(viewport.getCenterPoint())}
+          />
+        )}
+        {mode === 'drawing' && <DrawingToolbar editor={editor} />}
+      </PlanCanvas>
+    </>
+  );
+}
