@@ -4,6 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { AssignmentDetailScreen } from '../screens/AssignmentDetail/AssignmentDetailScreen.js';
 import { CameraScreen } from '../screens/Camera/CameraScreen.js';
+import { FloorPlanScreen } from '../screens/FloorPlan/FloorPlanScreen.js';
+import { PlanPlacementScreen } from '../screens/FloorPlan/PlanPlacementScreen.js';
 import { ObservationScreen } from '../screens/Observation/ObservationScreen.js';
 import { PhotoViewerScreen } from '../screens/PhotoViewer/PhotoViewerScreen.js';
 import { SignInScreen } from '../screens/SignIn/SignInScreen.js';
@@ -29,11 +31,12 @@ export function RootNavigator() {
         <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
         <Stack.Screen name="Observation" component={ObservationScreen} />
         <Stack.Screen name="Camera" component={CameraScreen} />
-        <Stack.Screen
-          name="PhotoViewer"
-          component={PhotoViewerScreen}
-          options={{ fullScreenGestureEnabled: false }}
-        />
+        {/* From iOS 26 a rightward drag anywhere goes back, unless this option is off. */}
+        <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+          <Stack.Screen name="FloorPlan" component={FloorPlanScreen} />
+          <Stack.Screen name="PlanPlacement" component={PlanPlacementScreen} />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );
