@@ -58,7 +58,7 @@ export function createExpoConfig(rootDirectory) {
         'expo-splash-screen',
         {
           image: getAssetPath('splash-icon.png'),
-          imageWidth: 120,
+          imageWidth: 96,
           backgroundColor: '#F4F6F9',
           dark: { image: getAssetPath('splash-icon.png'), backgroundColor: '#151718' },
         },

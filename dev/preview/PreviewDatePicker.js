@@ -1,7 +1,7 @@
-import { formatISO } from 'date-fns';
 import { useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { DatePickerSheet } from '../../src/platform/DatePickerSheet.js';
+import { toDateString, toLocalDate } from '../../src/platform/localDates.js';
 import { useColors } from '../../src/styles/theme.js';
 import { FONTS, RADII, SIZES, SPACING } from '../../src/styles/tokens.js';
 
@@ -9,9 +9,7 @@ import { FONTS, RADII, SIZES, SPACING } from '../../src/styles/tokens.js';
 export function PreviewDatePicker({ label, value, onSelect, onCancel }) {
   const colors = useColors();
   const colorScheme = useColorScheme();
-  const [date, setDate] = useState(
-    () => value ?? formatISO(new Date(), { representation: 'date' }),
-  );
+  const [date, setDate] = useState(() => toDateString(toLocalDate(value)));
 
   return (
     <DatePickerSheet

@@ -1,14 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parseISO } from 'date-fns';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useColors } from '../styles/theme.js';
 import { DatePickerSheet } from './DatePickerSheet.js';
-
-// Both conversions use the device's time zone, as the native pickers do. `new Date(text)` and
-// `toISOString()` use UTC, and would shift the day.
-const toLocalDate = (dateString) => (dateString ? parseISO(dateString) : new Date());
-const toDateString = (date) => format(date, 'yyyy-MM-dd');
+import { toDateString, toLocalDate } from './localDates.js';
 
 // Uses the imperative API: the library's component reopens the dialog, and resets the selection,
 // whenever a handler changes identity.

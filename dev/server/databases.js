@@ -1,0 +1,48 @@
+import pg from 'pg';
+import { SetupError } from '../scripts/SetupError.js';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+const UNKNOWN_DATABASE_CODE = '3D000';
+const FIXES_BY_ERROR_CODE = {
+  28000:
+    'Create the role with `sudo -u postgres createuser --createdb $USER`, or set DATABASE_URL in .env.',
+  '28P01': 'Correct the user and password of DATABASE_URL, in the environment or in .env.',
+  42501: 'Grant the role CREATEDB, or set DATABASE_URL in .env to a database that exists.',
+};
+const DEFAULT_FIX = 'Start PostgreSQL, or set DATABASE_URL in the environment or in .env.';
+
+export function replaceDatabaseName(databaseUrl, name) {
+  const url = new URL(databaseUrl);
+  url.pathname = name;
+  return url.href;
+}
+
+/** Runs one statement on a connection of its own, and resolves to its rows. */
+export async function queryOnce(databaseUrl, sql, parameters) {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  try {
+    await client.connect();
+    return (await client.query(sql, parameters)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabaseIfMissing(databaseUrl) {
+  const { host, port, database } = new pg.Client(databaseUrl);
+  try {
+    await queryOnce(databaseUrl, 'SELECT 1').catch((error) => {
+      if (error.code !== UNKNOWN_DATABASE_CODE) throw error;
+      const sql = `CREATE DATABASE ${pg.escapeIdentifier(database)}`;
+      return queryOnce(replaceDatabaseName(databaseUrl, 'postgres'), sql);
+    });
+  } catch (error) {
+    throw new SetupError(
+      `Cannot use the database ${database} at ${host}:${port}: ${error.message || error.code}.`,
+      FIXES_BY_ERROR_CODE[error.code] ?? DEFAULT_FIX,
+    );
+  }
+}

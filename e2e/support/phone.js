@@ -1,0 +1,67 @@
+import { expect } from '@playwright/test';
+import { SETTING_KEYS } from '../../dev/preview/settingKeys.js';
+import { INSPECTOR_LOGIN } from '../../dev/seed/logins.js';
+
+/** Controls what surrounds the app: launching, the network, storage and the system browser. */
+export async function createPhone({ page, previewUrl, apiUrl }) {
+  const context = page.context();
+  const bundleUrlPattern = `${previewUrl}/**`;
+
+  // Keeps Metro from reloading the page when a file changes during a test.
+  await context.routeWebSocket(`${previewUrl.replace('http', 'ws')}/**`, () => {});
+  await context.addInitScript(
+    ({ origin, key, value }) => location.origin === origin && localStorage.setItem(key, value),
+    { origin: previewUrl, key: SETTING_KEYS.apiUrl, value: apiUrl },
+  );
+
+  /** Starts the app, or kills and restarts it. Stored data is kept. */
+  async function launch() {
+    await page.goto(previewUrl);
+  }
+
+  async function setOnline(isOnline) {
+    if (!isOnline) {
+      // An installed app's code and assets need no network.
+      await context.route(bundleUrlPattern, async (route) =>
+        route.fulfill({ response: await route.fetch() }),
+      );
+    }
+    await context.setOffline(!isOnline);
+  }
+
+  /** Taps the sign-in button, and returns the popup that shows the hosted page. */
+  async function openSignInPage(button = page.getByRole('button', { name: /^Sign in/ })) {
+    const [signInPage] = await Promise.all([page.waitForEvent('popup'), button.tap()]);
+    return signInPage;
+  }
+
+  async function submitCredentials(signInPage, { email, password } = INSPECTOR_LOGIN) {
+    await signInPage.getByLabel('Email').fill(email);
+    await signInPage.getByLabel('Password', { exact: true }).fill(password);
+    await signInPage.getByRole('button', { name: 'Sign in' }).click({ noWaitAfter: true });
+  }
+
+  /** Launches the app, signs in, and waits for the Assignments screen. */
+  async function signIn(login) {
+    await launch();
+    await submitCredentials(await openSignInPage(), login);
+    await expect(page.getByRole('heading', { name: 'Assignments', exact: true })).toBeVisible();
+  }
+
+  async function setFreeBytes(byteCount) {
+    await page.evaluate(
+      ([key, value]) => localStorage.setItem(key, value),
+      [SETTING_KEYS.freeBytes, byteCount],
+    );
+  }
+
+  return {
+    launch,
+    restart: launch,
+    setOnline,
+    openSignInPage,
+    submitCredentials,
+    signIn,
+    setFreeBytes,
+  };
+}

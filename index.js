@@ -1,0 +1,5 @@
+import { parseApiUrl } from './src/platform/apiUrl.js';
+import { createDeviceServices } from './src/platform/createDeviceServices.js';
+import { registerApp } from './src/registerApp.js';
+
+registerApp(createDeviceServices(parseApiUrl(process.env.EXPO_PUBLIC_API_URL)));
