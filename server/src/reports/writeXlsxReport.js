@@ -16,6 +16,10 @@ const HEADER_STYLE = {
 };
 const CELL_ALIGNMENT = { vertical: 'top', wrapText: true };
 
+// Excel reports a workbook with a longer cell as corrupt.
+const MAX_CELL_LENGTH = 32_767;
+const TRUNCATION_NOTICE = ' [Shortened. The full text is in the PDF report.]';
+
 const LEADING_COLUMNS = [
   { key: 'number', header: 'Number', width: 11 },
   { key: 'title', header: 'Title', width: 40 },
@@ -103,11 +107,29 @@ function addAssignmentSheet(workbook, report) {
   }
 }
 
+/** The file format reads _xHHHH_ as a character code unless its underscore is escaped. */
+function toCellText(text) {
+  const cellText =
+    text.length > MAX_CELL_LENGTH
+      ? text.slice(0, MAX_CELL_LENGTH - TRUNCATION_NOTICE.length) + TRUNCATION_NOTICE
+      : text;
+  return cellText.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_');
+}
+
+function encodeTextCells(sheet) {
+  sheet.eachRow((row) =>
+    row.eachCell((cell) => {
+      if (typeof cell.value === 'string') cell.value = toCellText(cell.value);
+    }),
+  );
+}
+
 /** exceljs writes every string as a text cell, so a leading "=" never becomes a formula. */
 export async function writeXlsxReport(report, outputPath) {
   const workbook = new ExcelJS.Workbook();
   workbook.creator = report.organisation.name;
   addObservationsSheet(workbook, report);
   addAssignmentSheet(workbook, report);
+  workbook.eachSheet(encodeTextCells);
   await workbook.xlsx.writeFile(outputPath);
 }

@@ -52,10 +52,18 @@ export const timeZoneSchema = z
   .refine(Info.isValidIANAZone, expecting('an IANA time zone such as Europe/London'))
   .default(() => DateTime.local().zoneName);
 
+/** Parameters are named as the operator types them. A password is never an option. */
+function toOptionName(parameterName) {
+  if (parameterName === 'password') return parameterName;
+  return `--${parameterName.replace(/[A-Z]/g, '-$&').toLowerCase()}`;
+}
+
 /** Validates named parameters, and throws one InputError with a line for each problem. */
 export function parseInput(shape, input) {
   const result = z.object(shape).safeParse(input);
   if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
+  const problems = result.error.issues.map(
+    ({ path, message }) => `${toOptionName(path[0])} ${message}`,
+  );
   throw new InputError(problems.join('\n'));
 }
