@@ -30,7 +30,7 @@ const PlanTile = memo(function PlanTile({ uri, x, y, width, height, scaleX, scal
 });
 
 /** A downloaded plan inside a `<Viewport>`, with the visible full-resolution tiles when zoomed in. */
-export function PlanImage({ floorPlan }) {
+export function PlanImage({ floorPlan, onError }) {
   const { files } = useServices();
   const { layout, frame } = useRenderedViewport();
   const { localPath, imageKey, tileGrid } = floorPlan;
@@ -39,7 +39,7 @@ export function PlanImage({ floorPlan }) {
   const tiles = listVisibleTiles({ floorPlan, frame, viewportSize: layout, pixelRatio });
 
   return (
-    <ViewportImage uri={getUri(imageKey)} style={styles.sheet}>
+    <ViewportImage uri={getUri(imageKey)} onError={onError} style={styles.sheet}>
       {tiles.map(({ key: mediaKey, ...region }) => (
         <PlanTile
           key={`${region.x},${region.y}`}

@@ -57,7 +57,7 @@ function ViewportSurface({ label, children, ...gestureOptions }) {
 
 /**
  * Pans and zooms its layers; `viewport` comes from useViewport. `onTap` and `onLongPress` receive a
- * screen point. `onSwipe` receives 1 for a leftward and -1 for a rightward drag of the fitted image.
+ * screen point. `onSwipe` receives `left` or `right` after a sideways drag of the fitted image.
  * While `isDrawing`, one finger belongs to `strokeGesture` and two pan and zoom.
  */
 export function Viewport({ style, ...props }) {

@@ -32,7 +32,7 @@ function createPanGesture({ motion, layout, hasPinched, isDrawing, onSwipe }) {
       if (!isSuccess || isDrawing || hasPinched.get()) return;
       const isSwipe = Math.abs(translationX) > Math.max(MIN_SWIPE_PX, Math.abs(translationY));
       if (onSwipe && isSwipe && motion.zoom.get() === 1) {
-        scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1);
+        scheduleOnRN(onSwipe, translationX < 0 ? 'left' : 'right');
       }
       const bounds = getPanBounds(motion.zoom.get(), layout);
       motion.x.set(withDecay({ velocity: velocityX, deceleration: DECELERATION, clamp: bounds.x }));

@@ -53,7 +53,7 @@ export function PlacementEditor({ level, observation, placement, onSubmit }) {
         <PlanHeader level={level} />
       )}
       <PlanCanvas
-        floorPlan={floorPlan}
+        level={level}
         viewport={viewport}
         editor={editor}
         mode={isDrawing ? 'drawing' : 'placing'}

@@ -18,7 +18,7 @@ const DIMMED_DRAWING_OPACITY = 0.3;
  * `onTap` receives a screen point, and `onLongPress` a normalised point of the plan.
  */
 export function PlanCanvas({
-  floorPlan,
+  level: { floorPlan, onImageError },
   viewport,
   editor,
   mode,
@@ -52,7 +52,7 @@ export function PlanCanvas({
         onTap={{ browsing: onTap, placing: moveCrosshair }[mode]}
         onLongPress={onLongPress && !isDrawing ? handleLongPress : undefined}
       >
-        <PlanImage floorPlan={floorPlan} />
+        <PlanImage floorPlan={floorPlan} onError={onImageError} />
         <DrawingLayer shapes={marks.shapes} opacity={isBrowsing ? 1 : DIMMED_DRAWING_OPACITY} />
         <PinLayer
           pins={marks.pins}

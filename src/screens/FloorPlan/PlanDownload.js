@@ -11,7 +11,7 @@ import { useColors } from '../../styles/theme.js';
 const UNAVAILABLE_MESSAGE = 'Plan not available offline. Sync when connected.';
 
 /** Downloads a plan that is not on the phone: when mounted, on reconnection and on request. */
-export function PlanDownload({ floorPlan: { id, levelLabel } }) {
+export function PlanDownload({ floorPlan: { id, levelLabel, localPath } }) {
   const dispatch = useDispatch();
   const colors = useColors();
   const isOnline = useSelector(selectIsOnline);
@@ -22,9 +22,10 @@ export function PlanDownload({ floorPlan: { id, levelLabel } }) {
   useEffect(() => {
     if (!isOnline) return;
     dispatch(downloadFloorPlan(id)).then((isDownloaded) => {
-      setFailedAttemptIndex(isDownloaded ? null : attemptIndex);
+      // An unreadable file counts as downloaded; a repaired one gets a new localPath.
+      setFailedAttemptIndex(isDownloaded && !localPath ? null : attemptIndex);
     });
-  }, [dispatch, id, isOnline, attemptIndex]);
+  }, [dispatch, id, localPath, isOnline, attemptIndex]);
 
   const isInProgress = download?.status === 'downloading';
   const isUnavailable = !isOnline || (failedAttemptIndex === attemptIndex && !isInProgress);

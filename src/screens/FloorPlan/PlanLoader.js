@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
@@ -39,6 +40,7 @@ export function PlanLoader({ assignmentId, floorPlanId, onSelectPlan, renderPlan
   const assignment = useAssignment(assignmentId);
   const floorPlans = useFloorPlans(assignmentId);
   const observations = useObservationSummaries(assignmentId);
+  const [unreadablePath, setUnreadablePath] = useState(null);
 
   function renderContent() {
     if (assignment === null) return <RemovalNotice notice={ASSIGNMENT_REMOVED} />;
@@ -47,8 +49,10 @@ export function PlanLoader({ assignmentId, floorPlanId, onSelectPlan, renderPlan
     const floorPlan = floorPlans.find(({ id }) => floorPlanId === null || id === floorPlanId);
     if (!floorPlan) return <RemovalNotice notice={PLAN_REMOVED} />;
 
-    const level = { assignment, floorPlan, floorPlans, observations, onSelectPlan };
-    if (floorPlan.localPath) return renderPlan(level);
+    const { localPath } = floorPlan;
+    const onImageError = () => setUnreadablePath(localPath);
+    const level = { assignment, floorPlan, floorPlans, observations, onSelectPlan, onImageError };
+    if (localPath && localPath !== unreadablePath) return renderPlan(level);
     return (
       <>
         <PlanHeader level={level} />

@@ -67,7 +67,7 @@ export function PlanViewer({ level, activity, onChangeActivity }) {
         <PlanHeader level={level} />
       )}
       <PlanCanvas
-        floorPlan={floorPlan}
+        level={level}
         viewport={viewport}
         editor={editor}
         mode={mode}
