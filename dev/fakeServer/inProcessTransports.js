@@ -14,24 +14,23 @@ function createRequest(method, url, headers, body = {}) {
   };
 }
 
-function rejectOnAbort(signal) {
+function waitUnlessAborted(promise, signal) {
   return new Promise((resolve, reject) => {
-    if (signal?.aborted) reject(new CanceledError());
-    signal?.addEventListener('abort', () => reject(new CanceledError()));
+    const handleAbort = () => reject(new CanceledError());
+    signal?.addEventListener('abort', handleAbort, { once: true });
+    promise.then(resolve, reject).finally(() => signal?.removeEventListener('abort', handleAbort));
   });
 }
 
 /** Connects the app to `handleRequest` without sockets: an axios adapter and a file transport. */
 export function createInProcessTransports(handleRequest) {
   async function sendRequest(request, { signal, timeout, transitional }) {
-    const abortion = rejectOnAbort(signal);
-    const response = await (signal?.aborted
-      ? abortion
-      : Promise.race([handleRequest(request), abortion]));
+    if (signal?.aborted) throw new CanceledError();
+    const response = await waitUnlessAborted(handleRequest(request), signal);
     if (response === 'dropped') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     if (response !== 'unanswered') return response;
+    if (!timeout) return waitUnlessAborted(new Promise(() => {}), signal);
     // An axios timeout fires at once, so that a test need not wait for it.
-    if (!timeout) return abortion;
     const code = transitional.clarifyTimeoutError ? AxiosError.ETIMEDOUT : AxiosError.ECONNABORTED;
     throw new AxiosError(`timeout of ${timeout}ms exceeded`, code);
   }

@@ -174,7 +174,10 @@ export function createOffice(store) {
     expireSessions: () => store.sessions.forEach((session) => (session.expiresAtMs = 0)),
     getAssignment: (id) => store.assignments.get(id),
     listObservations: () => listLiveRecords(store.observations),
-    listPhotos: () => listLiveRecords(store.photos),
+    listPhotos: () =>
+      listLiveRecords(store.photos).filter(
+        (photo) => !store.observations.get(photo.observationId).deletedAt,
+      ),
     listMediaKeys: () => [...store.media.keys()],
     listDeletionRequests: () => [...store.deletionRequests.values()],
     countSessions: () => store.sessions.size,

@@ -13,7 +13,7 @@ function decodeCursor(cursor) {
   try {
     return JSON.parse(Buffer.from(cursor, 'base64url').toString());
   } catch {
-    throw new ApiError(400, 'invalid_cursor', 'cursor must be the nextCursor of a previous page');
+    throw new ApiError(400, 'invalid_request', 'cursor must be the nextCursor of a previous page');
   }
 }
 
@@ -36,6 +36,7 @@ function describeChange(store, user, type, record) {
   const changedAtMs = store[`${type}s`].getChangedAtMs(record);
   const change = { type, record, changedAtMs, deletionReason: record.deletedAt && 'deleted' };
   if (type === 'template') return change;
+  if (type === 'photo' && store.observations.get(record.observationId).deletedAt) return null;
 
   const assignmentId = getAssignmentId(store, type, record);
   const access = findAccess(store, user, assignmentId);

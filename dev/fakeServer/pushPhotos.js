@@ -25,7 +25,10 @@ function findRejectionReason(store, user, sent) {
 function judgePhoto(store, user, sent) {
   const observation = store.observations.get(sent.observationId);
   const access = observation && findAccess(store, user, observation.assignmentId);
+  if (!observation && sent.deletedAt) return { id: sent.id, status: 'deleted' };
   if (!access) return createRejection(sent, 'unknown_observation');
+  if (access.isRevoked && observation.authorId !== user.id)
+    return createRejection(sent, 'not_assigned');
   if (observation.deletedAt || store.assignments.get(observation.assignmentId).deletedAt) {
     return { id: sent.id, status: 'deleted' };
   }

@@ -2,6 +2,7 @@ import { findSchemaViolation, getSchemaFields } from './apiSchema.js';
 import { ApiError } from './responses.js';
 
 const MAX_RECORD_COUNT = 1000;
+const MAX_POINT_COUNT = 10_000;
 const REJECTION_MESSAGES = {
   invalid_record: 'The server could not accept this item. Open it, check it and save it again.',
   duplicate_id: 'This item was sent twice in one upload.',
@@ -32,6 +33,19 @@ export function matchesRecord(stored, sent) {
   return Object.keys(sent).every((field) => serialize(stored[field]) === serialize(sent[field]));
 }
 
+function findContentViolation({ title, pinX, pinY, drawing }) {
+  if (title?.trim() === '') return 'title must not be blank';
+  if ((pinX === null) !== (pinY === null)) return 'pinX and pinY must both be set or both be null';
+  const shapes = drawing ?? [];
+  if (shapes.flatMap(({ points }) => points).length > MAX_POINT_COUNT) {
+    return `drawing must have at most ${MAX_POINT_COUNT} points`;
+  }
+  const hasMalformedShape = shapes.some(
+    ({ kind, points }) => kind !== 'path' && points.length !== 2,
+  );
+  return hasMalformedShape ? 'a line or rect must have 2 points' : null;
+}
+
 /** Calls `judgeRecord` for each valid record of a batch, and rejects the others. */
 export function judgeBatch(records, schemaName, judgeRecord) {
   if (!Array.isArray(records) || records.length > MAX_RECORD_COUNT) {
@@ -40,7 +54,9 @@ export function judgeBatch(records, schemaName, judgeRecord) {
   }
   const seenIds = new Set();
   return records.map((record) => {
-    const violation = findSchemaViolation(`#/components/schemas/${schemaName}`, record);
+    const violation =
+      findSchemaViolation(`#/components/schemas/${schemaName}`, record) ??
+      findContentViolation(record);
     if (violation) return createRejection(record, 'invalid_record', violation);
     if (seenIds.has(record.id)) return createRejection(record, 'duplicate_id');
     seenIds.add(record.id);
