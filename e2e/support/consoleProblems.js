@@ -1,9 +1,11 @@
 const PROBLEM_TYPES = ['error', 'warning'];
 
-// Messages that the browser or a library's web build logs, and that a phone never shows.
+// Messages that the app does not cause.
 const BROWSER_MESSAGE_PATTERNS = [
   // Chromium logs each request that fails, also when the app handles the failure.
   /^Failed to load resource/,
+  // A development-mode reminder. The screenshot projects turn the setting on.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
 /** Returns an array that fills with the page's uncaught errors, console errors and warnings. */

@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 import { SETTING_KEYS } from '../../dev/preview/settingKeys.js';
 import { INSPECTOR_LOGIN } from '../../dev/seed/logins.js';
 
+const SYNC_TIMEOUT_MS = 60_000;
+
 /** Controls what surrounds the app: launching, the network, storage and the system browser. */
 export async function createPhone({ page, previewUrl, apiUrl }) {
   const context = page.context();
@@ -48,6 +50,14 @@ export async function createPhone({ page, previewUrl, apiUrl }) {
     await expect(page.getByRole('heading', { name: 'Assignments', exact: true })).toBeVisible();
   }
 
+  /** From a tab screen: waits for every record and file, then shows the Assignments tab. */
+  async function waitUntilSynced() {
+    await page.getByRole('tab', { name: /^Sync/ }).tap();
+    const status = page.getByText(/^(Up to date|Saved work is synced)$/);
+    await expect(status).toBeVisible({ timeout: SYNC_TIMEOUT_MS });
+    await page.getByRole('tab', { name: 'Assignments' }).tap();
+  }
+
   async function setFreeBytes(byteCount) {
     await page.evaluate(
       ([key, value]) => localStorage.setItem(key, value),
@@ -62,6 +72,7 @@ export async function createPhone({ page, previewUrl, apiUrl }) {
     openSignInPage,
     submitCredentials,
     signIn,
+    waitUntilSynced,
     setFreeBytes,
   };
 }
