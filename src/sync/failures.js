@@ -19,6 +19,7 @@ export function getItemFailureMessage(error) {
 /** Anything that is not an ApiError was thrown by the device's database, files or key-value store. */
 export function getFailureKind(error) {
   if (!(error instanceof ApiError)) return 'storage';
+  if (error.code === 'media_storage_full') return 'serverFull';
   return error.kind === 'rejected' ? 'server' : error.kind;
 }
 

@@ -83,11 +83,12 @@ export async function applyFloorPlanDeletions(transaction, { ids }) {
   await transaction.execute(`DELETE FROM floor_plans WHERE id IN ${IDS}`, { ids });
 }
 
-/** A version that an observation uses is kept, because the observation is displayed with it. */
+/** A version that an observation or a draft uses is kept, because its form is built from it. */
 export function applyTemplateDeletions(transaction, { ids }) {
   return transaction.execute(
     `DELETE FROM templates WHERE id IN ${IDS}
        AND (id, version) NOT IN (SELECT template_id, template_version FROM observations)
+       AND NOT EXISTS (SELECT 1 FROM drafts WHERE content_json ->> 'templateId' = templates.id)
        AND id NOT IN (SELECT template_id FROM assignments)`,
     { ids },
   );
