@@ -5,8 +5,8 @@ import {
   listDeletionRequests,
   receiveDeletionRequest,
 } from '../../src/services/office/deletionRequests.js';
+import { createJpeg, insertRow } from '../support/fixtures.js';
 import { exportPdf } from './support/exports.js';
-import { createImage } from './support/files.js';
 import { setUpOfficeFactory } from './support/office.js';
 
 const createOffice = setUpOfficeFactory();
@@ -18,7 +18,9 @@ async function createRequest() {
   const observation = await office.addObservation();
   await query("UPDATE observations SET note = 'edited' WHERE id = $1", observation.id);
   const photo = await office.addPhoto(observation);
-  const { id: requestId } = await office.insertRow('deletion_requests', { user_id: user.id });
+  const { id: requestId } = await insertRow(context.pool, 'deletion_requests', {
+    user_id: user.id,
+  });
   return {
     ...office,
     photo,
@@ -93,7 +95,7 @@ describe('when the observations are deleted', () => {
 
   it("keeps a colleague's observation and a file that it shares", async () => {
     const request = await createRequest();
-    const content = await createImage({ width: 8, height: 8 }).jpeg().toBuffer();
+    const content = await createJpeg();
     await request.addPhoto(await request.addObservation(), { content });
     const colleague = await request.addUser();
     const observation = await request.addObservation({ author_id: colleague.id });

@@ -49,7 +49,7 @@ describe('a rectangle', () => {
     [0.6, 0.75],
     [0.2, 0.25],
   ];
-  const drawing = [{ kind: 'rect', color: STROKE_COLOR, points }];
+  const drawing = JSON.stringify([{ kind: 'rect', color: STROKE_COLOR, points }]);
   const rectangles = [{ left: 180, top: 150, width: 360, height: 300, color: MARKER_COLOR }];
   const getCentre = ({ left, top, width, height }) => [left + width / 2, top + height / 2];
 

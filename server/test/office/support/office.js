@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll } from 'vitest';
 import { createMediaStore } from '../../../src/media/mediaStore.js';
 import { storeMedia } from '../../../src/services/media.js';
@@ -8,6 +8,7 @@ import { createOrganisation } from '../../../src/services/office/organisations.j
 import { importTemplate } from '../../../src/services/office/templates.js';
 import { createUser } from '../../../src/services/office/users.js';
 import { createTestDatabase } from '../../support/createTestDatabase.js';
+import { createJpeg, insertRow } from '../../support/fixtures.js';
 import { createImage, createTemporaryDirectory, writeTemporaryFile } from './files.js';
 
 export const PASSWORD = 'correct horse battery';
@@ -45,20 +46,8 @@ async function createOffice({ pool, databaseUrl }) {
   const query = async (sql, ...values) => (await pool.query(sql, values)).rows;
   let observationCount = 0;
 
-  /** `row` has the table's column names. */
-  async function insertRow(table, row) {
-    const columns = Object.keys(row).join(', ');
-    const [inserted] = await query(
-      `INSERT INTO ${table} (${columns})
-       SELECT ${columns} FROM jsonb_populate_record(NULL::${table}, $1) RETURNING *`,
-      row,
-    );
-    return inserted;
-  }
-
   async function storePhoto(content, uploaderId = user.id) {
-    const background = `#${randomBytes(3).toString('hex')}`;
-    content ??= await createImage({ width: 40, height: 30, background }).jpeg().toBuffer();
+    content ??= await createJpeg();
     const file = { organisationId, uploaderId, directory: 'photos', extension: 'jpg', content };
     return storeMedia(context, file);
   }
@@ -72,7 +61,6 @@ async function createOffice({ pool, databaseUrl }) {
     templateId,
     assignmentId,
     query,
-    insertRow,
     addUser,
     addAssignment,
     storePhoto,
@@ -84,7 +72,7 @@ async function createOffice({ pool, databaseUrl }) {
     },
 
     addObservation: (row) =>
-      insertRow('observations', {
+      insertRow(pool, 'observations', {
         assignment_id: assignmentId,
         number: (observationCount += 1),
         author_id: user.id,
@@ -96,17 +84,17 @@ async function createOffice({ pool, databaseUrl }) {
       }),
 
     addPhoto: async (observation, { content, author_id = user.id, ...row } = {}) =>
-      insertRow('photos', {
+      insertRow(pool, 'photos', {
         observation_id: observation.id,
         author_id,
         media_key: await storePhoto(content, author_id),
-        width_px: 40,
-        height_px: 30,
+        width_px: 64,
+        height_px: 64,
         ...row,
       }),
 
     addSession: (row) =>
-      insertRow('sessions', {
+      insertRow(pool, 'sessions', {
         token_hash: randomUUID(),
         user_id: user.id,
         expires_at: '2999-01-01T00:00:00Z',
