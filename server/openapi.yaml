@@ -135,10 +135,10 @@ paths:
       operationId: pullChanges
       summary: One page of the records that changed after `since`.
       description: >-
-        The first page holds all templates, assignments and floor plans, their deletions, and at most
-        100 other records. Observations, photos and their deletions follow in that order, each newest
-        first, so a parent never arrives after its child. Deleted records appear only in `deletions`,
-        which can name records that the device never held.
+        The first page holds all templates, assignments and floor plans, the deletions of templates and
+        assignments, and at most 100 other records. Observations, photos and the other deletions follow
+        in that order, each newest first, so a parent never arrives after its child. Deleted records
+        appear only in `deletions`, which can name records that the device never held.
       parameters:
         - name: since
           in: query
@@ -651,6 +651,22 @@ components:
         databaseEpoch:
           type: string
           description: Changes when the database is restored from a backup. The same on all pages of a pull.
+
+    PullCursor:
+      type: object
+      description: The content of `nextCursor`, which clients treat as opaque.
+      required: [since, pulledAt, databaseEpoch, collection, position]
+      properties:
+        since: { $ref: '#/components/schemas/NullableTimestamp' }
+        pulledAt: { $ref: '#/components/schemas/Timestamp' }
+        databaseEpoch: { $ref: '#/components/schemas/Uuid' }
+        collection: { type: string, enum: [observations, photos, deletions] }
+        position:
+          type: object
+          required: [changedAt, id]
+          properties:
+            changedAt: { $ref: '#/components/schemas/Timestamp' }
+            id: { $ref: '#/components/schemas/Uuid' }
 
     PushResult:
       type: object

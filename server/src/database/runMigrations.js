@@ -1,8 +1,11 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import { createPool } from './pool.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const UNDEFINED_TABLE = '42P01';
 
 /** Applies the pending migrations in one transaction, and returns their names. */
 export async function runMigrations(databaseUrl) {
@@ -22,4 +25,13 @@ export async function runMigrations(databaseUrl) {
     dbClient.release();
     await pool.end();
   }
+}
+
+export async function listPendingMigrations(pool) {
+  const names = (await readdir(MIGRATIONS_DIRECTORY)).map((file) => path.parse(file).name);
+  const { rows } = await pool.query('SELECT name FROM schema_migrations').catch((error) => {
+    if (error.code === UNDEFINED_TABLE) return { rows: [] };
+    throw error;
+  });
+  return names.filter((name) => !rows.some((row) => row.name === name));
 }

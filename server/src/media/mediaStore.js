@@ -28,8 +28,14 @@ export function createMediaStore(mediaDirectory) {
     return path.join(rootDirectory, mediaKey);
   }
 
+  async function createTemporaryDirectory() {
+    await mkdir(temporaryDirectory, { recursive: true });
+    return temporaryDirectory;
+  }
+
   return {
     temporaryDirectory,
+    createTemporaryDirectory,
     getPath,
 
     async hasFile(mediaKey) {
@@ -42,12 +48,11 @@ export function createMediaStore(mediaDirectory) {
     },
 
     /**
-     * Writes `content` (a Buffer or an async iterable) to a temporary file and calls
+     * Writes `content` to a temporary file and calls
      * `callback(temporaryPath)`. The file is removed afterwards unless `commitFile` has moved it.
      */
     async withTemporaryFile(content, callback) {
-      await mkdir(temporaryDirectory, { recursive: true });
-      const temporaryPath = path.join(temporaryDirectory, randomUUID());
+      const temporaryPath = path.join(await createTemporaryDirectory(), randomUUID());
       try {
         await writeFile(temporaryPath, content, { flush: true });
         return await callback(temporaryPath);
@@ -56,7 +61,7 @@ export function createMediaStore(mediaDirectory) {
       }
     },
 
-    /** Resolves once the file would survive a power failure. */
+    /** Moves a flushed temporary file, and resolves once it would survive a power failure. */
     async commitFile(temporaryPath, mediaKey) {
       const filePath = getPath(mediaKey);
       const createdDirectory = await mkdir(path.dirname(filePath), { recursive: true });

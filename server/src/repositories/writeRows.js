@@ -1,0 +1,4 @@
+/** Runs `sql` with `rows` as the JSON array $1. An empty batch costs no round trip. */
+export async function writeRows(database, sql, rows, ...parameters) {
+  if (rows.length > 0) await database.query(sql, [JSON.stringify(rows), ...parameters]);
+}
