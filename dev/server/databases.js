@@ -3,13 +3,8 @@ import { SetupError } from '../scripts/SetupError.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const UNKNOWN_DATABASE_CODE = '3D000';
-const FIXES_BY_ERROR_CODE = {
-  28000:
-    'Create the role with `sudo -u postgres createuser --createdb $USER`, or set DATABASE_URL in .env.',
-  '28P01': 'Correct the user and password of DATABASE_URL, in the environment or in .env.',
-  42501: 'Grant the role CREATEDB, or set DATABASE_URL in .env to a database that exists.',
-};
-const DEFAULT_FIX = 'Start PostgreSQL, or set DATABASE_URL in the environment or in .env.';
+const UNKNOWN_ROLE_CODE = '28000';
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 export function replaceDatabaseName(databaseUrl, name) {
   const url = new URL(databaseUrl);
@@ -31,6 +26,19 @@ export async function queryOnce(databaseUrl, sql, parameters) {
   }
 }
 
+function describeFix({ code, message }) {
+  if (message.includes('password')) {
+    return 'Set DATABASE_URL, in the environment or in .env, with a valid user and password.';
+  }
+  if (code === UNKNOWN_ROLE_CODE) {
+    return 'Create your role with `sudo -u postgres createuser --createdb $USER`, or set DATABASE_URL in .env.';
+  }
+  if (code === INSUFFICIENT_PRIVILEGE_CODE) {
+    return 'Grant your role CREATEDB, or set DATABASE_URL in .env to a database that you own.';
+  }
+  return 'Start PostgreSQL, or set DATABASE_URL in the environment or in .env.';
+}
+
 export async function createDatabaseIfMissing(databaseUrl) {
   const { host, port, database } = new pg.Client(databaseUrl);
   try {
@@ -42,7 +50,7 @@ export async function createDatabaseIfMissing(databaseUrl) {
   } catch (error) {
     throw new SetupError(
       `Cannot use the database ${database} at ${host}:${port}: ${error.message || error.code}.`,
-      FIXES_BY_ERROR_CODE[error.code] ?? DEFAULT_FIX,
+      describeFix(error),
     );
   }
 }
