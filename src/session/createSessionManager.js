@@ -58,7 +58,8 @@ export function createSessionManager({ services, database, syncManager }) {
   /** `session.user` already owns the local data, or it is wiped first. */
   async function adoptSession(session) {
     const owner = await getDataOwner(database);
-    if (owner?.user.id !== session.user.id) await wipeDevice({ services, database });
+    if (!owner) await clearOwnerlessData(services);
+    else if (owner.user.id !== session.user.id) await wipeDevice({ services, database });
     else if (getState().status !== 'signedIn') await requireFullPull(database);
     await saveDataOwner(database, session.user);
     await openSession(await saveCredentials(services, session));

@@ -38,6 +38,18 @@ describe('triggers', () => {
     expect(office.listObservations()).toHaveLength(1);
   });
 
+  test('tries to sync in the foreground after an unreported reconnection', async () => {
+    const { app, device } = await createPendingFixture();
+    device.setOnline(false);
+    device.setForeground(false);
+    jest.spyOn(device.services.network, 'isOnline').mockResolvedValue(true);
+
+    device.setForeground(true);
+    await advanceTime(app, 0);
+
+    expect(app.sync.getState()).toMatchObject({ isOnline: true, failure: 'unreachable' });
+  });
+
   test('syncs every 10 minutes', async () => {
     const { app, listRequests } = await createSignedInFixture();
 

@@ -31,9 +31,25 @@ export async function createSyncManager({ services, database }) {
     engine?.requestSync();
   }
 
+  /** iOS reports no network change while the app is suspended, so an offline state can be stale. */
+  async function recheckNetwork() {
+    if (await network.isOnline()) handleNetworkChange(true);
+  }
+
+  function handleAppStateChange(isForeground) {
+    if (!isForeground) return;
+    if (syncState.getState().isOnline) engine?.requestSync();
+    else recheckNetwork();
+  }
+
+  async function syncNow() {
+    if (!syncState.getState().isOnline) await recheckNetwork();
+    await engine?.syncNow();
+  }
+
   const subscriptions = [
     network.subscribe(handleNetworkChange),
-    appState.subscribe((isForeground) => isForeground && engine?.requestSync()),
+    appState.subscribe(handleAppStateChange),
   ];
 
   async function startEngine(account) {
@@ -63,7 +79,7 @@ export async function createSyncManager({ services, database }) {
   const sync = {
     getState: syncState.getState,
     subscribe: syncState.subscribe,
-    syncNow: async () => engine?.syncNow(),
+    syncNow,
     requestSync: async () => engine?.requestSync(),
     downloadFloorPlan: async (id) => engine?.downloadFloorPlan(id) ?? false,
     downloadPhoto: async (id) => engine?.downloadPhoto(id) ?? false,

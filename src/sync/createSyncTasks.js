@@ -44,14 +44,16 @@ export function createSyncTasks(context, classifyError) {
       isRetryRestartRequested = false;
       await restartRetrySchedules(database, services.getNowMs());
     }
-    await runWithItemRetry('records', syncRecords);
-    await cleanUp.request();
+    try {
+      await runWithItemRetry('records', syncRecords);
+    } finally {
+      // Also after a failure, which a full disk may have caused.
+      await freeStorageIfLow(context);
+      await cleanUp.request();
+    }
   });
   const uploads = createNetworkTask('uploads', () => runWithItemRetry('uploads', uploadPhotos));
-  const downloads = createNetworkTask('downloads', async () => {
-    await freeStorageIfLow(context);
-    await downloadFloorPlans(context);
-  });
+  const downloads = createNetworkTask('downloads', downloadFloorPlans);
   const cleanUp = createSerialTask(async () => {
     if (!signal.aborted) await cleanUpStorage(context).catch(classifyError);
   });

@@ -4,6 +4,9 @@ import { getDueParameters, getFailureParameters, IS_DUE, SET_FAILED } from './re
 // A photo that was deleted during its upload has no local_path, so the upload cannot change it.
 const IS_SAME_FILE = 'id = $id AND local_path = $localPath';
 
+const NO_COPY_MESSAGE =
+  'The office no longer has this photo, and this phone has no copy. Sync the phone that took it.';
+
 function updatePhoto(database, assignments, parameters) {
   return database.write(['photos'], (transaction) =>
     transaction.execute(`UPDATE photos SET ${assignments} WHERE ${IS_SAME_FILE}`, parameters),
@@ -46,6 +49,22 @@ export function markUploadFailed(database, photo, { message, nowMs }) {
     ...photo,
     ...getFailureParameters(message, nowMs),
   });
+}
+
+/**
+ * Queues the file of a photo that was rejected with `unknown_media`. Resolves to null the first
+ * time, when the upload is repeated at once, and otherwise to the message that fails the photo.
+ */
+export async function requeueUpload(transaction, { id, message }) {
+  const photo = await transaction.selectFirst(
+    `UPDATE photos SET media_key = NULL, upload_state = 'local'
+     WHERE id = $id AND local_path IS NOT NULL RETURNING attempt_count`,
+    { id },
+  );
+  if (!photo) return NO_COPY_MESSAGE;
+  if (photo.attemptCount > 0) return message;
+  await transaction.execute('UPDATE photos SET attempt_count = 1 WHERE id = $id', { id });
+  return null;
 }
 
 export function resetInterruptedUploads(database) {

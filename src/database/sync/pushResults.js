@@ -1,5 +1,6 @@
 import { writeFullPullRequired } from './dataOwner.js';
 import { insertNotifications, SELECT_OBSERVATION_DETAILS } from './notifications.js';
+import { requeueUpload } from './photoUploads.js';
 import {
   applyAssignmentDeletions,
   applyObservationDeletions,
@@ -100,22 +101,13 @@ const HANDLERS = {
   assignments: { settle: settleStatuses, applyDeletions: applyAssignmentDeletions },
 };
 
-/** A photo whose file the server lost is uploaded again: at once the first time, then on a retry. */
-async function requeueUpload(transaction, id) {
-  const photo = await transaction.selectFirst(
-    `UPDATE photos SET media_key = NULL, upload_state = 'local'
-     WHERE id = $id AND local_path IS NOT NULL RETURNING attempt_count`,
-    { id },
-  );
-  if (photo?.attemptCount !== 0) return false;
-  await transaction.execute('UPDATE photos SET attempt_count = 1 WHERE id = $id', { id });
-  return true;
-}
-
 async function applyRejections(transaction, { table, outcomes, nowMs }) {
   for (const outcome of outcomes) {
-    const { id, reason, message } = outcome;
-    if (reason === 'unknown_media' && (await requeueUpload(transaction, id))) continue;
+    const message =
+      outcome.reason === 'unknown_media'
+        ? await requeueUpload(transaction, outcome)
+        : outcome.message;
+    if (message === null) continue;
     await writeFailures(transaction, { table, versions: getVersions([outcome]), message, nowMs });
   }
 }

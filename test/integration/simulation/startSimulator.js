@@ -1,5 +1,5 @@
 import { setMaxListeners } from 'node:events';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { startRealServer } from '../../support/realServer/startRealServer.js';
 import { runSchedule } from './runSchedule.js';
 import { schedule } from './schedules.js';
