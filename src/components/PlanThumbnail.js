@@ -41,6 +41,7 @@ export function PlanThumbnail({
         <Image
           source={files.getUri(thumbnailPath)}
           recyclingKey={thumbnailPath}
+          cachePolicy="memory"
           alt=""
           style={imageSize}
         />

@@ -32,6 +32,9 @@ export function deleteNotifications(database, ids) {
   );
 }
 
+/** A queued request takes precedence over one that was sent earlier. */
 export function getLatestDeletionRequest(database) {
-  return database.selectFirst('SELECT * FROM deletion_requests ORDER BY requested_at DESC LIMIT 1');
+  return database.selectFirst(
+    'SELECT * FROM deletion_requests ORDER BY status NULLS FIRST LIMIT 1',
+  );
 }

@@ -8,6 +8,7 @@ export const SYNC_FAILURE_MESSAGES = {
   unreachable: 'The server could not be reached.',
   timeout: 'The server took too long to answer.',
   server: 'The server has a problem.',
+  serverFull: 'The server has no space left for photos. Tell the office.',
   storage: 'This phone could not store the changes.',
 };
 

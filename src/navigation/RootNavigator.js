@@ -1,5 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Image } from 'expo-image';
+import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { AssignmentDetailScreen } from '../screens/AssignmentDetail/AssignmentDetailScreen.js';
@@ -20,6 +22,11 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
   const isSignedIn = useSelector((state) => selectSession(state).status === 'signedIn');
+
+  // Plans and photos are cached in memory only, and the wipe of their files does not reach that.
+  useEffect(() => {
+    if (!isSignedIn) Image.clearMemoryCache();
+  }, [isSignedIn]);
 
   if (!isSignedIn) return <SignInScreen />;
   return (

@@ -48,6 +48,13 @@ const NOTIFICATION_DESCRIPTIONS = {
     title: 'Your status change was replaced',
     lines: [`${siteName} is now “${STATUS_LABELS[status]}”.`],
   }),
+  statusDiscarded: ({ siteName, status }) => ({
+    icon: 'person-remove-outline',
+    title: 'Your status change was not applied',
+    lines: [
+      `${siteName} is no longer assigned to you, so it was not marked “${STATUS_LABELS[status]}”.`,
+    ],
+  }),
   observationDeleted: ({ number, title, siteName, photoCount }) => ({
     icon: 'trash-outline',
     title: `Observation ${number} was deleted`,
@@ -74,4 +81,5 @@ const NOTIFICATION_DESCRIPTIONS = {
 };
 
 /** Returns `{ icon, title, lines }` for one row of `useNotifications`. */
-export const describeNotification = ({ type, details }) => NOTIFICATION_DESCRIPTIONS[type](details);
+export const describeNotification = ({ type, details }) =>
+  NOTIFICATION_DESCRIPTIONS[type]({ ...details, siteName: details.siteName ?? 'an assignment' });
