@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { containsPoint, normalizePoint } from '../../domain/geometry.js';
 import { createStylesHook } from '../../styles/theme.js';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/tokens.js';
-import { useBackSwipe } from './useBackSwipe.js';
+import { useBackSwipeLock } from './useBackSwipeLock.js';
 
 const DIMMED_DRAWING_OPACITY = 0.3;
 
@@ -40,7 +40,7 @@ export function PlanCanvas({
     if (containsPoint(frame, screenPoint)) onLongPress(normalizePoint(screenPoint, frame));
   }
 
-  useBackSwipe(!isDrawing);
+  useBackSwipeLock(isDrawing);
 
   return (
     <View style={styles.canvas}>
@@ -86,7 +86,7 @@ const useStyles = createStylesHook((colors) => ({
     overflow: 'hidden',
     borderTopWidth: 1,
     borderTopColor: colors.border,
-    backgroundColor: colors.background,
+    backgroundColor: colors.fill,
   },
   fitButton: {
     position: 'absolute',

@@ -90,7 +90,7 @@ export function PlanViewer({ level, activity, onChangeActivity }) {
         )}
         {mode === 'placing' && (
           <PlacingToolbar
-            hint={similarPin ? `Where is the next one like ${similarPin.number}?` : undefined}
+            hint={similarPin ? `Place a pin similar to observation ${similarPin.number}` : undefined}
             secondaryAction={{ variant: 'plain', label: 'Cancel', onPress: startBrowsing }}
             onPlace={() => placePin(viewport.getCenterPoint())}
           />

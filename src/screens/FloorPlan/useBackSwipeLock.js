@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 /** Turns iOS's back swipe off while a drag from the screen's edge means something else. */
-export function useBackSwipe(isEnabled) {
+export function useBackSwipeLock(isLocked) {
   const navigation = useNavigation();
   useEffect(() => {
-    navigation.setOptions({ gestureEnabled: isEnabled });
-  }, [navigation, isEnabled]);
+    if (!isLocked) return undefined;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isLocked]);
 }
