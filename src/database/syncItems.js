@@ -1,8 +1,8 @@
 /** Records whose last push failed, with the names that the inspector knows them by. */
 export function listFailedItems(database) {
   return database.selectAll(`
-    SELECT failed.*, o.number, o.title, o.deleted_at IS NOT NULL AS is_observation_deleted,
-      a.id AS assignment_id, a.site_name
+    SELECT failed.*, o.number, o.title, a.id AS assignment_id, a.site_name,
+      o.id IS NOT NULL AND o.deleted_at IS NULL AS is_observation_present
     FROM (
       SELECT 'observation' AS type, id, id AS observation_id, sync_error, next_attempt_at
       FROM observations WHERE sync_state <> 'synced' AND sync_error IS NOT NULL
@@ -18,7 +18,13 @@ export function listFailedItems(database) {
 }
 
 export function listNotifications(database) {
-  return database.selectAll('SELECT * FROM notifications ORDER BY id DESC');
+  return database.selectAll(`
+    SELECT n.*, a.id AS assignment_id, o.id AS observation_id,
+      o.id IS NOT NULL AND o.deleted_at IS NULL AS is_observation_present
+    FROM notifications n
+    LEFT JOIN assignments a ON a.id = n.details_json ->> 'assignmentId'
+    LEFT JOIN observations o ON o.id = n.details_json ->> 'observationId'
+    ORDER BY n.id DESC`);
 }
 
 export function deleteNotifications(database, ids) {

@@ -18,7 +18,7 @@ export const useFailedItems = createQueryHook(
 
 export const useNotifications = createQueryHook(
   'notifications',
-  ['notifications'],
+  ['notifications', 'assignments', 'observations'],
   syncItems.listNotifications,
 );
 

@@ -4,17 +4,17 @@ import { IconButton } from '../../components/IconButton.js';
 import { ItemCard } from '../../components/ItemCard.js';
 import { useCommand } from '../../hooks/useCommand.js';
 import { useSyncNow } from '../../hooks/useSyncNow.js';
-import { useObservation } from '../../store/observations.js';
 import { dismissNotifications } from '../../store/syncItems.js';
 import { describeFailedItem, describeNotification } from './describeSyncItems.js';
 
 const DISMISS_FAILURE_MESSAGE = 'That could not be dismissed. Try again.';
 
 /** Opens the observation if it still exists, otherwise its assignment. */
-function useOpenRecord({ assignmentId, observationId = null }) {
+function useOpenRecord({ assignmentId, observationId, isObservationPresent }) {
   const navigation = useNavigation();
-  const observation = useObservation(observationId);
-  if (observation) return () => navigation.navigate('Observation', { assignmentId, observationId });
+  if (isObservationPresent) {
+    return () => navigation.navigate('Observation', { assignmentId, observationId });
+  }
   if (assignmentId) return () => navigation.navigate('AssignmentDetail', { assignmentId });
   return undefined;
 }
@@ -35,7 +35,7 @@ export function FailedItemCard({ item, nowMs }) {
 
 export function NotificationCard({ notification }) {
   const [dismiss] = useCommand(dismissNotifications, DISMISS_FAILURE_MESSAGE);
-  const openRecord = useOpenRecord(notification.details);
+  const openRecord = useOpenRecord(notification);
   const description = describeNotification(notification);
   return (
     <ItemCard
