@@ -40,12 +40,16 @@ function createPanGesture({ motion, layout, hasPinched, isDrawing, onSwipe }) {
     });
 }
 
-function createPinchGesture({ motion, layout, hasPinched }) {
+// Touch positions are relative to the view on every platform, which the event's focal point is not.
+function createPinchGesture({ motion, layout, hasPinched, focalPoint }) {
   return Gesture.Pinch()
     .withTestId('viewport-pinch')
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (second) focalPoint.set([(first.x + second.x) / 2, (first.y + second.y) / 2]);
+    })
     .onStart(() => hasPinched.set(true))
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      writeTransform(motion, zoomBy(readTransform(motion), scaleChange, [focalX, focalY], layout));
+    .onChange(({ scaleChange }) => {
+      writeTransform(motion, zoomBy(readTransform(motion), scaleChange, focalPoint.get(), layout));
     });
 }
 
@@ -95,7 +99,8 @@ export function useViewportGesture({
 }) {
   const hasPinched = useSharedValue(false);
   const { motion, layout } = viewport;
-  const options = { motion, layout, hasPinched, isDrawing, onSwipe };
+  const focalPoint = useSharedValue(layout.center);
+  const options = { motion, layout, hasPinched, focalPoint, isDrawing, onSwipe };
   const dragGestures = [createPanGesture(options), createPinchGesture(options), strokeGesture];
   return Gesture.Race(
     Gesture.Simultaneous(...dragGestures.filter(Boolean)),

@@ -90,7 +90,9 @@ export function PlanViewer({ level, activity, onChangeActivity }) {
         )}
         {mode === 'placing' && (
           <PlacingToolbar
-            hint={similarPin ? `Place a pin similar to observation ${similarPin.number}` : undefined}
+            hint={
+              similarPin ? `Place a pin similar to observation ${similarPin.number}` : undefined
+            }
             secondaryAction={{ variant: 'plain', label: 'Cancel', onPress: startBrowsing }}
             onPlace={() => placePin(viewport.getCenterPoint())}
           />

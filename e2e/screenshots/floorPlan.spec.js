@@ -1,0 +1,183 @@
+import { captureState } from '../support/captureState.js';
+import { expect, test } from '../support/fixtures.js';
+import {
+  getButton,
+  getPin,
+  getVisible,
+  insertPins,
+  openPlan,
+  openPlanCard,
+  tapPin,
+  waitUntilPlanRests,
+} from '../support/floorPlan.js';
+import { getPointIn } from '../support/touch.js';
+
+const LONG_SITE_NAME = 'Canal Street Clinic and the Royal United Hospitals Community Diagnostic '
+  .repeat(2)
+  .slice(0, 120);
+const LONG_TITLE = 'Suspended ceiling tiles are water-stained and sagging above the corridor '
+  .repeat(2)
+  .slice(0, 100);
+
+const getViewportPoint = (page, x, y) => getPointIn(getVisible(page, 'viewport'), x, y);
+
+async function zoomIn(page, touch) {
+  await touch.pinch(await getViewportPoint(page, 0.44, 0.43), 70, 230);
+  await waitUntilPlanRests(page);
+}
+
+// Chromium ignores a tap that closely follows a fast drag, so the controls are clicked.
+async function drawShape(page, touch, { tool, color, points }) {
+  await page.getByRole('radio', { name: tool }).click();
+  await page.getByRole('radio', { name: color }).tap();
+  await touch.drag(...(await Promise.all(points.map((point) => getViewportPoint(page, ...point)))));
+}
+
+async function openLevel1({ page, phone }) {
+  await phone.signIn();
+  await phone.waitUntilSynced();
+  await phone.setOnline(false);
+  await openPlan(page, 'Harbour Point Offices', 'Level 1');
+}
+
+test('browsing a plan', async ({ page, phone, touch }) => {
+  await openLevel1({ page, phone });
+  await captureState(page, 'plan-fitted');
+
+  await zoomIn(page, touch);
+  await captureState(page, 'plan-zoomed');
+
+  await tapPin(page, touch, 7);
+  await expect(getButton(page, 'Add similar')).toBeVisible();
+  await captureState(page, 'plan-preview');
+
+  await getButton(page, 'Add similar').tap();
+  await captureState(page, 'plan-placing-similar');
+});
+
+test('the sheets of a plan', async ({ page, phone }) => {
+  await openLevel1({ page, phone });
+  await getButton(page, '4 on plan').tap();
+  await captureState(page, 'plan-observation-list');
+
+  await getButton(page, 'Close list').tap();
+  await getButton(page, /Change level$/).tap();
+  await captureState(page, 'plan-level-switcher');
+});
+
+test('drawing on a plan', async ({ page, phone, touch }) => {
+  const loop = Array.from({ length: 22 }, (_, index) => [
+    0.3 + 0.18 * Math.cos(index * 0.31),
+    0.22 + 0.08 * Math.sin(index * 0.31),
+  ]);
+  await openLevel1({ page, phone });
+  await zoomIn(page, touch);
+  await getButton(page, 'Draw').tap();
+  await drawShape(page, touch, { tool: 'Freehand', color: 'Green', points: loop });
+  await drawShape(page, touch, {
+    tool: 'Line',
+    color: 'Blue',
+    points: [
+      [0.15, 0.45],
+      [0.55, 0.45],
+    ],
+  });
+  await drawShape(page, touch, {
+    tool: 'Rectangle',
+    color: 'Red',
+    points: [
+      [0.4, 0.55],
+      [0.75, 0.68],
+    ],
+  });
+  await captureState(page, 'plan-drawing');
+
+  await getButton(page, 'Cancel').click();
+  await captureState(page, 'plan-discard-drawing');
+
+  await getButton(page, 'Keep drawing').tap();
+  await getButton(page, 'Save').tap();
+  await page.getByRole('textbox', { name: 'Title, required' }).fill('Blocked exit');
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Keep draft').tap();
+  await expect(getButton(page, /^Draft pin/)).toBeVisible();
+  await captureState(page, 'plan-with-draft');
+});
+
+test('moving a pin', async ({ page, phone, touch }) => {
+  await phone.signIn();
+  await phone.waitUntilSynced();
+  await openPlan(page, 'Harbour Point Offices', 'Ground floor');
+  await tapPin(page, touch, 1);
+  await getButton(page, 'Edit').tap();
+  await getButton(page, 'Edit on plan').tap();
+  await touch.tap(await getViewportPoint(page, 0.75, 0.55));
+  await waitUntilPlanRests(page);
+  await captureState(page, 'plan-moving-pin');
+
+  await getButton(page, /Change level$/).tap();
+  await page.getByRole('radio', { name: /^Basement/ }).tap();
+  await getButton(page, 'Place pin').tap();
+  await captureState(page, 'plan-moving-level');
+});
+
+test('a plan without pins', async ({ page, phone }) => {
+  await phone.signIn();
+  await phone.waitUntilSynced();
+  await openPlan(page, 'Elmfield Primary School', 'Ground floor');
+  await captureState(page, 'plan-no-pins');
+
+  await getButton(page, '0 on plan').tap();
+  await captureState(page, 'plan-observation-list-empty');
+
+  await getButton(page, 'Close list').tap();
+  await getButton(page, 'Pin').tap();
+  await captureState(page, 'plan-placing');
+});
+
+test('a dense plan with long names', async ({ page, phone, server, touch }) => {
+  await insertPins(server, { siteName: 'Canal Street Clinic', count: 500, title: LONG_TITLE });
+  await server.query('UPDATE assignments SET site_name = $1 WHERE site_name = $2', [
+    LONG_SITE_NAME,
+    'Canal Street Clinic',
+  ]);
+  await phone.signIn();
+  await phone.waitUntilSynced();
+  await phone.setOnline(false);
+  await openPlan(page, 'Canal Street Clinic', 'Level 1');
+  await captureState(page, 'plan-dense');
+
+  await getButton(page, '500 on plan').tap();
+  await getButton(page, /^Observation 498,/).tap();
+  await expect(getPin(page, 498)).toBeVisible();
+  await captureState(page, 'plan-dense-preview');
+
+  await getButton(page, 'Close preview').tap();
+  await waitUntilPlanRests(page);
+  await tapPin(page, touch, 500);
+  await captureState(page, 'plan-dense-group');
+});
+
+test('the plan of a completed assignment', async ({ page, phone, server, touch }) => {
+  const mediaUrl = `${server.apiUrl}/media/plans/**`;
+  const heldRoutes = [];
+  await phone.signIn();
+  await phone.waitUntilSynced();
+  await phone.setOnline(false);
+  await openPlanCard(page, 'Northgate Library', 'Ground floor');
+  await expect(page.getByText('Plan not available offline. Sync when connected.')).toBeVisible();
+  await captureState(page, 'plan-not-available-offline');
+
+  await page.route(mediaUrl, (route) => heldRoutes.push(route));
+  await phone.setOnline(true);
+  await expect.poll(() => heldRoutes).toHaveLength(1);
+  await captureState(page, 'plan-downloading');
+
+  await heldRoutes[0].continue();
+  await waitUntilPlanRests(page);
+  await captureState(page, 'plan-read-only');
+
+  await tapPin(page, touch, 1);
+  await expect(getButton(page, 'View')).toBeVisible();
+  await captureState(page, 'plan-read-only-preview');
+});
