@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createField, createTemplate } from '../../test/support/templateFields.js';
 import { ANSWER_TYPES } from './answerTypes.js';
 import { validateAnswer, validateObservation } from './validation.js';

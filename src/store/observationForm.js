@@ -1,5 +1,6 @@
 import { getAssignment } from '../database/assignments.js';
 import { getDraft } from '../database/drafts.js';
+import { listFloorPlans } from '../database/floorPlans.js';
 import { getDisplayedNumber, getObservation, listRecentTitles } from '../database/observations.js';
 import { getLatestTemplate, getTemplate } from '../database/templates.js';
 import { createEmptyContent, createSimilarContent } from '../domain/observationContent.js';
@@ -37,6 +38,7 @@ export function loadObservationForm({ assignmentId, observationId, similarToId }
       content: storedContent ?? baseContent,
       isSaved: observation !== null,
       isRestored: draft !== null,
+      floorPlans: await listFloorPlans(database, assignmentId),
       number: await getDisplayedNumber(database, { assignmentId, observationId }),
       recentTitles: observation ? [] : await listRecentTitles(database, assignmentId),
     };

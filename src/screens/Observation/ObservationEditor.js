@@ -46,14 +46,14 @@ export function ObservationEditor({ initialState, routePlacement, showsErrorsIni
   const { assignmentId, observationId, isNew } = target;
   const { form, fields, hasEdits } = useObservationForm(initialState);
   const { scrollViewRef, contentRef, scrollRequest, showErrors } = useErrorScroll(form);
-  const floorPlans = useFloorPlans(assignmentId);
+  const floorPlans = useFloorPlans(assignmentId) ?? initialState.floorPlans;
   const photos = usePhotos(observationId);
 
   const placement = useMemo(
     () => getPlacement(routePlacement ?? content),
     [content, routePlacement],
   );
-  const floorPlan = floorPlans?.find(({ id }) => id === placement.floorPlanId);
+  const floorPlan = floorPlans.find(({ id }) => id === placement.floorPlanId);
   // A pin alone is not worth a draft. The photos of a saved observation are stored at once.
   const draftPhotoCount = isNew ? (photos?.length ?? 0) : 0;
   const hasPlacementEdits = isSaved
@@ -99,7 +99,7 @@ export function ObservationEditor({ initialState, routePlacement, showsErrorsIni
         ref={scrollViewRef}
         bottomOffset={footerHeight + CARET_MARGIN}
         disableScrollOnKeyboardHide
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
@@ -116,7 +116,7 @@ export function ObservationEditor({ initialState, routePlacement, showsErrorsIni
             target={target}
             floorPlan={floorPlan}
             placement={placement}
-            canEdit={!isReadOnly && floorPlans?.length > 0}
+            canEdit={!isReadOnly && floorPlans.length > 0}
           />
           <FieldList fields={fields.summary} {...listProps} />
           <View style={styles.photos}>

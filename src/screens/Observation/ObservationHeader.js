@@ -14,9 +14,8 @@ const DELETE_FAILURE = 'The observation could not be deleted. Try again.';
 
 const formatPercentage = (fraction) => `${Math.round(fraction * 100)}%`;
 
-function describePosition(floorPlan, { floorPlanId, pinX, pinY }) {
-  if (floorPlanId === null) return 'Not on a plan';
-  if (!floorPlan || pinX === null) return floorPlan?.levelLabel;
+function describePosition(floorPlan, { pinX, pinY }) {
+  if (!floorPlan || pinX === null) return 'Not on a plan';
   return `${floorPlan.levelLabel} · ${formatPercentage(pinX)} across, ${formatPercentage(pinY)} down`;
 }
 

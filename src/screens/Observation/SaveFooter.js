@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
@@ -33,11 +33,12 @@ const BANNERS = {
   },
 };
 
-function getBanner(target, hasDraftFailed) {
+function getBanner({ target, hasDraftFailed, isKeyboardVisible }) {
   if (target.isAssignmentRemoved) return BANNERS.assignmentRemoved;
   if (target.isCompleted) return BANNERS.completed;
   if (hasDraftFailed) return BANNERS.draftFailed;
-  return target.isRemoved ? BANNERS.removed : null;
+  // Above the keyboard of a small phone, this message would cover the field being edited.
+  return target.isRemoved && !isKeyboardVisible ? BANNERS.removed : null;
 }
 
 /**
@@ -49,7 +50,8 @@ export function SaveFooter({ control, target, hasDraftFailed, isSaving, onSave, 
   const { errors, isSubmitted } = useFormState({ control });
   const errorCount = isSubmitted ? Object.keys(errors).length : 0;
   const canSave = !target.isCompleted && !target.isAssignmentRemoved;
-  const banner = getBanner(target, hasDraftFailed);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const banner = getBanner({ target, hasDraftFailed, isKeyboardVisible });
   useAnnouncement(banner?.message);
 
   return (

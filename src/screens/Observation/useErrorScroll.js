@@ -25,7 +25,7 @@ export function useErrorScroll(form) {
       name: names[0],
       scrollToView: (view) =>
         view?.measureLayout(contentRef.current, (x, y) =>
-          scrollViewRef.current?.scrollTo({ y: y - SPACING.lg, animated: !isMotionReduced }),
+          scrollViewRef.current?.scrollTo({ y: y - SPACING.md, animated: !isMotionReduced }),
         ),
     });
   }

@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+import {
+  openAssignment,
+  renderAssignment,
+  renderNewForm,
+  saveAndSync,
+  TITLE_LABEL,
+  waitForDraft,
+} from '../support/observationForm.js';
+import { pressButton, typeText } from '../support/renderApp.js';
+import {
+  drawStroke,
+  getImageFrame,
+  layOutViewport,
+  longPressViewport,
+  tapViewport,
+} from '../support/viewport.js';
+
+const GAP_FIELD = { key: 'gap', label: 'Gap', type: 'number' };
+
+async function openPlan() {
+  await pressButton(/^Ground floor plan/);
+  await layOutViewport();
+}
+
+function getPlanPoint(pinX, pinY) {
+  const { x, y, width, height } = getImageFrame();
+  return [x + width * pinX, y + height * pinY];
+}
+
+async function renderPinnedForm() {
+  const app = await renderAssignment();
+  await openPlan();
+  await longPressViewport(getPlanPoint(0.25, 0.75));
+  await typeText(TITLE_LABEL, 'Loose handrail');
+  return app;
+}
+
+test('restores the pin and the title of a new observation after a kill', async () => {
+  const app = await renderPinnedForm();
+  await waitForDraft(app, { title: 'Loose handrail' });
+
+  await app.restart();
+  await openAssignment();
+  await pressButton(/^Loose handrail/);
+
+  expect(await screen.findByLabelText(TITLE_LABEL)).toHaveDisplayValue('Loose handrail');
+  expect(screen.getByText('Ground floor · 25% across, 75% down')).toBeOnTheScreen();
+});
+
+test('asks before leaving a form that holds only a drawing', async () => {
+  await renderAssignment();
+  await openPlan();
+  await pressButton('Draw');
+  await drawStroke(getPlanPoint(0.2, 0.2), getPlanPoint(0.3, 0.4), getPlanPoint(0.5, 0.2));
+  await pressButton('Save');
+  await screen.findByLabelText(TITLE_LABEL);
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Keep as a draft?')).toBeOnTheScreen();
+});
+
+test('keeps the typed text while the observation is pinned on a plan', async () => {
+  const app = await renderNewForm();
+  await typeText(TITLE_LABEL, 'Loose handrail');
+
+  await pressButton('Pin on a plan');
+  await layOutViewport();
+  await pressButton('Place pin');
+
+  expect(await saveAndSync(app)).toMatchObject([
+    { title: 'Loose handrail', floorPlanId: app.floorPlan.id },
+  ]);
+});
+
+test('saves without a position when the office deleted the plan', async () => {
+  const app = await renderPinnedForm();
+
+  app.office.deleteFloorPlan(app.floorPlan.id);
+  await app.syncNow();
+
+  expect(screen.getByText('Not on a plan')).toBeOnTheScreen();
+  expect(await saveAndSync(app)).toMatchObject([{ floorPlanId: null, pinX: null, pinY: null }]);
+});
+
+test('copies title, severity and answers to a similar observation on the latest template', async () => {
+  const app = await renderAssignment({ fields: [GAP_FIELD] });
+  const copiedContent = { title: 'Gap under door', severity: 'high', values: { gap: 12 } };
+  const placement = { floorPlanId: app.floorPlan.id, pinX: 0.25, pinY: 0.25 };
+  const assignmentId = app.assignment.id;
+  app.office.addObservation({ assignmentId, note: 'Room 1', ...copiedContent, ...placement });
+  app.office.addTemplate({ id: app.template.id, fields: [GAP_FIELD] });
+  await app.syncNow();
+  await openPlan();
+  const [x, y] = getPlanPoint(0.25, 0.25);
+  await tapViewport([x, y - 20]);
+
+  await pressButton('Add similar');
+  await pressButton('Place pin');
+
+  const observations = await saveAndSync(app);
+  expect(observations[1]).toMatchObject({ ...copiedContent, note: '', templateVersion: 2 });
+});
