@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { getPhotoState } from '../../domain/photoState.js';
 import { useServices } from '../../hooks/useServices.js';
 import { createStylesHook } from '../../styles/theme.js';
@@ -34,14 +34,14 @@ export function PhotoThumbnail({ photo, size }) {
         />
       </View>
       {state !== 'notDownloaded' && (
-        <View style={coverSize}>
+        <View>
           <Image
             testID="photo-thumbnail"
             source={{ uri: files.getUri(photo.localPath) }}
             recyclingKey={photo.id}
             cachePolicy="memory"
             accessibilityLabel=""
-            style={StyleSheet.absoluteFill}
+            style={coverSize}
           />
           {photo.drawing && (
             <DrawingShapes

@@ -1,0 +1,49 @@
+import { Buffer } from 'node:buffer';
+import { screen } from '@testing-library/react-native';
+import { createJpegBytes } from '../support/imageFixtures.js';
+import {
+  findPhotoTile,
+  renderObservationForm,
+  returnToTabs,
+  takePhoto,
+} from '../support/photoSteps.js';
+import { openTab } from '../support/renderApp.js';
+
+const FULL_DISK_RESPONSE = { status: 507, body: JSON.stringify({ code: 'media_storage_full' }) };
+
+async function takePhotoAndOpenSync() {
+  await takePhoto();
+  await findPhotoTile();
+  await returnToTabs();
+  await openTab('Sync');
+}
+
+function expectPhotoOnlyOnDevice({ device, office }) {
+  expect(screen.getByLabelText('1 pending photo')).toBeOnTheScreen();
+  expect(device.disk.listPaths('photos')).toHaveLength(1);
+  expect(office.listMediaKeys()).toEqual([]);
+}
+
+test.each([
+  ['a truncated', () => createJpegBytes().subarray(0, -20), /^The photo is damaged/],
+  ['a non-JPEG', () => Buffer.from('GIF89a'), /^The photo is damaged/],
+  ['an oversized', () => createJpegBytes({ paddingBytes: 16e6 }), /^The photo is too large/],
+])('%s upload shows its reason and stays on the phone', async (kind, createBytes, reason) => {
+  const app = await renderObservationForm();
+  app.camera.takePictureAsync.mockResolvedValue(app.device.capturePhoto({ bytes: createBytes() }));
+
+  await takePhotoAndOpenSync();
+
+  expect(await screen.findByText(reason)).toBeOnTheScreen();
+  expectPhotoOnlyOnDevice(app);
+});
+
+test('an upload to a full media disk shows its reason and stays on the phone', async () => {
+  const app = await renderObservationForm();
+  jest.spyOn(app.server.fileTransport, 'upload').mockResolvedValue(FULL_DISK_RESPONSE);
+
+  await takePhotoAndOpenSync();
+
+  expect(await screen.findByText(/no space left for photos/)).toBeOnTheScreen();
+  expectPhotoOnlyOnDevice(app);
+});

@@ -1,0 +1,208 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { projectPoint } from '../../src/domain/geometry.js';
+import { createJpegBytes } from '../support/imageFixtures.js';
+import { findPhotoTile, renderObservationForm, takePhoto } from '../support/photoSteps.js';
+import { pressButton } from '../support/renderApp.js';
+import {
+  drawStroke,
+  getImageFrame,
+  INCLUDING_HIDDEN,
+  layOutViewport,
+} from '../support/viewport.js';
+
+const LINE_POINTS = [
+  [0.25, 0.25],
+  [0.75, 0.5],
+];
+const LINE = { kind: 'line', color: '#DC2626', points: LINE_POINTS };
+
+const createPhotoFields = (count, fields) =>
+  Array.from({ length: count }, () => ({ imageBytes: createJpegBytes(), ...fields }));
+
+const findImage = () => screen.findByTestId('viewport-image', INCLUDING_HIDDEN);
+const findHeading = (name) => screen.findByRole('heading', { name });
+
+async function openPhoto(ordinal = 1) {
+  await pressButton(new RegExp(`^Photo ${ordinal}`));
+  await layOutViewport();
+}
+
+async function renderViewer({ photoCount = 1, drawing = null, status } = {}) {
+  const photos = createPhotoFields(photoCount, { drawing });
+  const app = await renderObservationForm({ photos, status });
+  await openPhoto();
+  await findImage();
+  return app;
+}
+
+async function drawLine() {
+  await pressButton('Mark up');
+  await pressButton('Line', 'radio');
+  await drawStroke(...LINE_POINTS.map((point) => projectPoint(point, getImageFrame())));
+}
+
+async function deleteViewedPhoto() {
+  await pressButton('Delete');
+  await pressButton('Delete photo');
+}
+
+describe('browsing', () => {
+  test('opens at the tapped photo, and the buttons step through the others', async () => {
+    await renderObservationForm({ photos: createPhotoFields(3) });
+    await openPhoto(2);
+    await findHeading('Photo 2 of 3');
+
+    await pressButton('Next photo');
+
+    await findHeading('Photo 3 of 3');
+    expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();
+  });
+
+  test('a Completed assignment offers neither markup nor deletion', async () => {
+    await renderViewer({ status: 'completed' });
+
+    expect(screen.queryByRole('button', { name: /^(Mark up|Delete)$/ })).toBeNull();
+  });
+});
+
+describe('deleting', () => {
+  test('shows the neighbouring photo afterwards', async () => {
+    const app = await renderViewer({ photoCount: 2 });
+
+    await deleteViewedPhoto();
+
+    await findHeading('Photo 1 of 1');
+    await app.waitUntilSynced();
+    expect(app.office.listPhotos()).toMatchObject([{ id: app.serverPhotos[1].id }]);
+  });
+
+  test('returns to the form after the last photo', async () => {
+    await renderViewer();
+
+    await deleteViewedPhoto();
+
+    expect(await screen.findByText('0 of 20')).toBeOnTheScreen();
+  });
+
+  test('keeps the photo when it is cancelled', async () => {
+    await renderViewer();
+
+    await pressButton('Delete');
+    await pressButton('Cancel');
+    await pressButton('Close photo');
+
+    expect(await findPhotoTile()).toBeOnTheScreen();
+  });
+});
+
+describe('markup', () => {
+  test('syncs, and leaves the file of the photo unchanged', async () => {
+    const app = await renderViewer();
+
+    await drawLine();
+    await pressButton('Save');
+
+    await screen.findByRole('button', { name: 'Edit markup' });
+    await app.waitUntilSynced();
+    const [{ mediaKey }] = app.serverPhotos;
+    expect(app.office.listPhotos()).toMatchObject([{ mediaKey, drawing: [LINE] }]);
+  });
+
+  test('is scaled with the cropped photo in the thumbnail', async () => {
+    await renderViewer({ drawing: [LINE] });
+
+    await pressButton('Close photo');
+
+    // A 3:4 photo that covers a tile of 84 points measures 84 × 112.
+    const tile = await screen.findByRole('button', { name: 'Photo 1, marked up' });
+    const path = within(tile).getByTestId('drawing-path', INCLUDING_HIDDEN);
+    expect(path.props.d.match(/[\d.]+/g).map(Number)).toEqual([21, 28, 63, 56]);
+  });
+
+  test('stays editable, and is removed by undoing every shape', async () => {
+    const app = await renderViewer({ drawing: [LINE] });
+
+    for (const name of ['Edit markup', 'Undo', 'Save']) await pressButton(name);
+
+    await waitFor(() => expect(app.office.listPhotos()).toMatchObject([{ drawing: null }]));
+  });
+
+  test('is discarded only after a question', async () => {
+    await renderViewer();
+    await drawLine();
+
+    await pressButton('Cancel');
+    await pressButton('Discard drawing');
+
+    expect(await screen.findByRole('button', { name: 'Mark up' })).toBeOnTheScreen();
+  });
+});
+
+describe('a photo that is not on the phone', () => {
+  const renderRemotePhoto = () => renderObservationForm({ photos: createPhotoFields(1) });
+
+  async function renderUploadedPhoto() {
+    const app = await renderObservationForm();
+    await takePhoto();
+    await findPhotoTile();
+    await app.waitUntilSynced();
+    return app;
+  }
+
+  test('is explained offline, and downloads on reconnection', async () => {
+    const app = await renderRemotePhoto();
+    await app.goOffline();
+    await openPhoto();
+    await screen.findByText('Photo not downloaded');
+
+    await app.goOnline();
+
+    expect(await findImage()).toBeTruthy();
+  });
+
+  test('can be downloaded again after a failure', async () => {
+    const app = await renderRemotePhoto();
+    app.server.switches.addFault('serverError', { path: '/media', count: 1 });
+    await openPhoto();
+    await screen.findByText('The download failed');
+
+    await pressButton('Try again');
+
+    expect(await findImage()).toBeTruthy();
+  });
+
+  test('downloads again when it is opened after freeing space', async () => {
+    const { device } = await renderUploadedPhoto();
+    device.disk.setFreeBytes(100_000_000);
+    for (const name of ['Add photo', 'Sync and free space']) await pressButton(name);
+    await screen.findByText(/^There is still less/);
+    await pressButton('Close camera');
+    expect(device.disk.listPaths()).toEqual([]);
+
+    await openPhoto();
+
+    await findImage();
+    expect(device.disk.listPaths('photos')).toHaveLength(1);
+  });
+
+  test('downloads again when its file has disappeared', async () => {
+    const { device } = await renderUploadedPhoto();
+    device.disk.remove('photos');
+
+    await openPhoto();
+
+    await waitFor(() => expect(device.disk.listPaths('photos')).toHaveLength(1));
+  });
+
+  test('is reported as missing when its file disappeared before the upload', async () => {
+    const app = await renderObservationForm();
+    await app.goOffline();
+    await takePhoto();
+    await findPhotoTile();
+    app.device.disk.remove('photos');
+
+    await openPhoto();
+
+    expect(await screen.findByText('This photo is missing')).toBeOnTheScreen();
+  });
+});
