@@ -12,7 +12,7 @@ const MARKUP_STROKE_WIDTH = 2;
 /** The size at which the whole photo covers a square of `size`. */
 function getCoverSize({ widthPx, heightPx }, size) {
   const scale = size / Math.min(widthPx, heightPx);
-  return { width: widthPx * scale, height: heightPx * scale };
+  return { width: Math.round(widthPx * scale), height: Math.round(heightPx * scale) };
 }
 
 /** A decorative square from the centre of `photo`, with its markup and its state. */
