@@ -45,9 +45,8 @@ function createImageOperations(disk) {
  * @param {object} [options.server] `{ apiUrl, httpAdapter, fileTransport, authorize(email) }`, as
  *   the in-memory server and the real test server provide. Without one, only storage works.
  * @param {string} [options.email] The account that the sign-in browser signs in to.
- * @param {string} [options.sqliteFilename] In memory by default.
  */
-export function createTestDevice({ server, email, sqliteFilename } = {}) {
+export function createTestDevice({ server, email } = {}) {
   const onlineState = createObservable(true);
   const foregroundState = createObservable(true);
   const connection = connectToServer(server, onlineState);
@@ -88,7 +87,7 @@ export function createTestDevice({ server, email, sqliteFilename } = {}) {
     email,
     cancelsSignIn: false,
     openSettingsCount: 0,
-    sqlite: createSqliteStorage(sqliteFilename),
+    sqlite: createSqliteStorage(),
     disk: createDisk(),
     keyValueItems: new Map(),
     secureItems: new Map(),

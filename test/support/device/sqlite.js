@@ -4,8 +4,8 @@ import sqliteDriver from 'node-sqlite3-wasm';
  * A SQLite database that outlives its connections, as the file on a phone does.
  * `openConnection` returns the subset of expo-sqlite's `SQLiteDatabase` that the app uses.
  */
-export function createSqliteStorage(filename = ':memory:') {
-  const database = new sqliteDriver.Database(filename);
+export function createSqliteStorage() {
+  const database = new sqliteDriver.Database(':memory:');
   let statementCount = 0;
   let statementListener = () => {};
 

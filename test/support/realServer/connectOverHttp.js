@@ -12,10 +12,19 @@ export function createUploadForm(bytes) {
   return form;
 }
 
-/** The transports that `createTestDevice` needs, for the server that listens at `apiUrl`. */
-export function connectOverHttp(apiUrl) {
+/**
+ * The transports that `createTestDevice` needs, for the server that listens at `apiUrl`.
+ * `extraHeaders` are added to every request.
+ */
+export function connectOverHttp(apiUrl, extraHeaders = {}) {
   // The server is on loopback, so a proxy from the environment must not be used.
-  const httpAdapter = (config) => sendOverHttp({ ...config, proxy: false, maxRedirects: 0 });
+  const httpAdapter = (config) =>
+    sendOverHttp({
+      ...config,
+      headers: config.headers.concat(extraHeaders),
+      proxy: false,
+      maxRedirects: 0,
+    });
   const client = createAxios({ baseURL: apiUrl, adapter: httpAdapter, validateStatus: null });
 
   /** Submits the hosted sign-in form. */

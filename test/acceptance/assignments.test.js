@@ -1,0 +1,51 @@
+import { act, screen, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { createJpegBytes } from '../support/imageFixtures.js';
+import { pressButton, renderApp, renderSignedInApp } from '../support/renderApp.js';
+import { INCLUDING_HIDDEN, layOutViewport } from '../support/viewport.js';
+
+async function pullToRefresh(app) {
+  const { refreshControl } = (await screen.findByTestId('assignment-list')).props;
+  await act(() => refreshControl.props.onRefresh());
+  await app.waitUntilIdle();
+}
+
+async function findDisplayedPlanUri() {
+  await layOutViewport();
+  const planImage = await screen.findByTestId('viewport-image', INCLUDING_HIDDEN);
+  return within(planImage).UNSAFE_getByType(Image).props.source;
+}
+
+test('acceptance check 1: a new account sees the empty Assignments message', async () => {
+  const app = await renderApp();
+
+  await app.signIn();
+
+  expect(await screen.findByText('No assignments yet.')).toBeOnTheScreen();
+  expect(screen.getByText('New work appears here after sync.')).toBeOnTheScreen();
+});
+
+test('acceptance check 2: a new assignment appears as Planned after pull to refresh', async () => {
+  const app = await renderSignedInApp();
+  app.server.office.addAssignment({ siteName: 'Harbour Point' });
+
+  await pullToRefresh(app);
+
+  expect(await screen.findByRole('button', { name: /^Harbour Point/ })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Planned' })).toBeOnTheScreen();
+});
+
+test('acceptance check 2: the plan of a new assignment opens offline afterwards', async () => {
+  const app = await renderSignedInApp();
+  const imageBytes = createJpegBytes();
+  const { id: assignmentId } = app.server.office.addAssignment({ siteName: 'Harbour Point' });
+  app.server.office.addFloorPlan({ assignmentId, levelLabel: 'Level 1', imageBytes });
+  await pullToRefresh(app);
+  await app.goOffline();
+  await app.restart();
+
+  await pressButton(/^Harbour Point/);
+  await pressButton(/^Level 1 plan/);
+
+  expect(app.device.disk.readUri(await findDisplayedPlanUri()).bytes).toEqual(imageBytes);
+});
