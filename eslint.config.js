@@ -38,6 +38,13 @@ export default defineConfig([
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   {
+    // These are installed only in benchmark/, which linting does not require.
+    files: ['benchmark/**/*.js'],
+    rules: {
+      'import/no-unresolved': ['error', { ignore: ['^@nozbe/', '^better-sqlite3$', '^express$'] }],
+    },
+  },
+  {
     files: APP_FILES,
     ignores: TEST_FILES,
     rules: {
