@@ -615,8 +615,8 @@ components:
         deletedAt: { $ref: '#/components/schemas/NullableTimestamp' }
 
     InvalidRecord:
-      type: object
-      description: Any other object. It gets a `rejected` result and does not fail the batch.
+      type: [object, string, number, boolean, 'null']
+      description: Any other value. It gets a `rejected` result and does not fail the batch.
 
     Deletion:
       type: object

@@ -18,14 +18,15 @@ BEGIN
     RETURN false;
   END IF;
   -- A missing property or a wrong type makes a strict predicate unknown, which fails the count.
+  -- The unary plus does that for null, which a comparison alone accepts.
   RETURN (
     SELECT count(*) = jsonb_array_length(drawing) AND coalesce(sum(point_count::int), 0) <= 10000
     FROM jsonb_path_query(drawing, 'strict $[*] ? (
       @.color like_regex "^#[0-9A-Fa-f]{6}$"
       && (@.kind == "path" && @.points.size() >= 1
         || (@.kind == "line" || @.kind == "rect") && @.points.size() == 2)
-      && !exists(@.points[*] ? (@.size() != 2))
-      && !exists(@.points[*][*] ? (@ < 0 || @ > 1 || @.type() != "number"))
+      && !(@.points[*].size() != 2)
+      && !(@.points[*][*] < 0 || +@.points[*][*] > 1)
     ).points.size()') AS point_count
   );
 END $$;

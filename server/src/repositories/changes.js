@@ -1,3 +1,4 @@
+import { queryPrepared } from '../database/queryPrepared.js';
 import {
   ASSIGNMENT_JSON_SQL,
   FLOOR_PLAN_JSON_SQL,
@@ -22,7 +23,8 @@ const CURRENT_ACCESS_SQL = `
  * in one snapshot. Each collection is an array of JSON texts.
  */
 export async function selectParentChanges(database, { user, since }) {
-  const { rows } = await database.query(
+  const { rows } = await queryPrepared(
+    database,
     `WITH access AS (${CURRENT_ACCESS_SQL})
      SELECT format_instant(changed_at) AS "pulledAt", database_epoch AS "databaseEpoch",
        ARRAY(
@@ -102,7 +104,7 @@ const createChildQuery = ({ table, conditionSql, sizeSql, jsonSql }) => `
 export async function selectChildChanges(database, collection, query) {
   const { user, since, pulledAt, position, limit } = query;
   const { changedAt, id } = position ?? { changedAt: pulledAt, id: MAX_UUID };
-  const { rows } = await database.query(createChildQuery(CHILD_SOURCES[collection]), [
+  const { rows } = await queryPrepared(database, createChildQuery(CHILD_SOURCES[collection]), [
     user.id,
     since ?? '-infinity',
     pulledAt,

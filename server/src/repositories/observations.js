@@ -1,3 +1,4 @@
+import { queryPrepared } from '../database/queryPrepared.js';
 import { isAssignmentDeletedSql, selectAccessSql, selectTombstoneSql } from './access.js';
 import { OBSERVATION_JSON_SQL } from './recordJson.js';
 import { writeRows } from './writeRows.js';
@@ -20,7 +21,8 @@ const SENT_ROWS_SQL = `jsonb_to_recordset($1) AS sent (
 /** Returns, for each record in order, what the database knows that bears on storing it. */
 export async function selectObservationContexts(database, user, records) {
   const columns = ['id', 'assignmentId', 'number', 'floorPlanId', 'templateId', 'templateVersion'];
-  const { rows } = await database.query(
+  const { rows } = await queryPrepared(
+    database,
     `WITH sent AS (
        SELECT * FROM unnest($3::uuid[], $4::uuid[], $5::int[], $6::uuid[], $7::uuid[], $8::int[])
        WITH ORDINALITY AS sent (

@@ -1,3 +1,4 @@
+import { queryPrepared } from '../database/queryPrepared.js';
 import { isAssignmentDeletedSql, selectAccessSql, selectTombstoneSql } from './access.js';
 import { PHOTO_JSON_SQL } from './recordJson.js';
 import { writeRows } from './writeRows.js';
@@ -17,7 +18,8 @@ const SENT_ROWS_SQL = `jsonb_to_recordset($1) AS sent (
 /** Returns, for each record in order, what the database knows that bears on storing it. */
 export async function selectPhotoContexts(database, user, records) {
   const columns = ['id', 'observationId', 'mediaKey'];
-  const { rows } = await database.query(
+  const { rows } = await queryPrepared(
+    database,
     `SELECT parent.assignment_id AS "assignmentId", parent.author_id AS "observationAuthorId",
        ${selectAccessSql('parent.assignment_id')} AS access,
        parent.is_deleted OR ${isAssignmentDeletedSql('parent.assignment_id')} AS "isParentDeleted",

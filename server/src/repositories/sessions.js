@@ -1,3 +1,5 @@
+import { queryPrepared } from '../database/queryPrepared.js';
+
 const CODE_LIFETIME_SQL = `interval '60 seconds'`;
 const SESSION_LIFETIME_SQL = `interval '30 days'`;
 const MAX_SESSION_LIFETIME_SQL = `interval '180 days'`;
@@ -48,7 +50,8 @@ export async function exchangeAuthorizationCode(database, { codeHash, codeChalle
 }
 
 export async function findActiveSession(database, tokenHash) {
-  const { rows } = await database.query(
+  const { rows } = await queryPrepared(
+    database,
     `SELECT ${USER_JSON_SQL} AS user, erased_at IS NOT NULL AS "isErased"
      FROM sessions JOIN users ON users.id = sessions.user_id
      WHERE token_hash = $1 AND expires_at > now()

@@ -22,10 +22,14 @@ function keepAsRevision(result, record, reason) {
  * @returns {import('./results.js').Decision}
  */
 function decideObservation(user, { sent, record, context }) {
-  const rejectionReason = findRejectionReason(user, record, context);
-  if (rejectionReason) return rejectRecord(rejectionReason);
-
   const { existing, tombstone } = context;
+  const rejectionReason = findRejectionReason(user, record, context);
+  if (rejectionReason) {
+    // Deleting an observation that was never stored must succeed, or the phone could not drop it.
+    const discardsUnstored = record.deletedAt && !existing && !tombstone;
+    return discardsUnstored ? { result: { status: 'deleted' } } : rejectRecord(rejectionReason);
+  }
+
   const isFormerAssignee = context.access === 'unassigned';
   const answer = (status, serverRecord) =>
     createResult(status, { sent, serverRecord, isFormerAssignee });

@@ -22,8 +22,8 @@ export async function pushRecords(records, { schemaName, findViolation, storeRec
   });
 
   const decisions = validRecords.size > 0 ? await storeRecords([...validRecords.values()]) : [];
-  return records.map(({ id }, index) => ({
-    id: typeof id === 'string' ? id : null,
+  return records.map((record, index) => ({
+    id: typeof record?.id === 'string' ? record.id : null,
     ...(rejections[index] ?? decisions.shift()).result,
   }));
 }

@@ -66,6 +66,7 @@ main {
   position: relative;
   margin-top: -48px;
   padding: 0 24px 32px;
+  text-wrap: pretty;
 }
 
 .plan {
