@@ -1,3 +1,5 @@
+import { INSPECTOR_STEPS } from './inspectorSteps.js';
+
 async function finishSync({ phone }) {
   await phone.startSync();
   await phone.finishRequests();
@@ -15,6 +17,13 @@ export const FAULT_STEPS = {
     await phone.runUntilBlocked();
     const message = phone.network.pickMessage(target);
     if (message && fault !== 'none') await phone.network.applyFault(message, fault);
+  },
+
+  /** Independent steps seldom edit the very record that is in transit. */
+  async repeatEditDuringSync(world, { target, editType, hopCount }) {
+    await INSPECTOR_STEPS[editType](world, { target });
+    await FAULT_STEPS.exchange(world, { target, hopCount, fault: 'none' });
+    await INSPECTOR_STEPS[editType](world, { target });
   },
 
   deliverLateRequest: ({ phone }, { target }) => phone.network.deliverLateRequest(target),

@@ -29,6 +29,12 @@ function defineStep(candidateType, applyStep) {
   };
 }
 
+async function addStatusEdit({ phone, ledger }, assignmentId, value) {
+  const { statusUpdatedAt } = await phone.app.getRow('assignments', assignmentId);
+  ledger.addEdit(phone, { type: 'status', assignmentId, value, statusUpdatedAt });
+}
+
+/** The first observation of a planned assignment also starts it. */
 async function createObservation({ phone, ledger }, assignment) {
   const { floorPlanId, observationId } = assignment;
   const title = ledger.createLabel();
@@ -41,6 +47,9 @@ async function createObservation({ phone, ledger }, assignment) {
     observationId: id,
     value: title,
   });
+  if (assignment.status === 'planned') {
+    await addStatusEdit({ phone, ledger }, assignment.id, 'in_progress');
+  }
 }
 
 async function addPhoto({ phone, ledger }, ids) {
@@ -87,7 +96,6 @@ export const INSPECTOR_STEPS = {
   changeStatus: defineStep('assignment', async ({ phone, ledger }, { id, status }) => {
     const value = status === 'in_progress' ? 'completed' : 'in_progress';
     await phone.app.updateStatus(id, value);
-    const { statusUpdatedAt } = await phone.app.getRow('assignments', id);
-    ledger.addEdit(phone, { type: 'status', assignmentId: id, value, statusUpdatedAt });
+    await addStatusEdit({ phone, ledger }, id, value);
   }),
 };

@@ -42,6 +42,12 @@ const step = fc.oneof(
       ...['timeout', 'serverError', 'unauthorized'],
     ),
   }),
+  defineStep(6, 'repeatEditDuringSync', {
+    phone,
+    target,
+    editType: fc.constantFrom('editObservation', 'editObservation', 'markUpPhoto', 'changeStatus'),
+    hopCount: fc.nat(2),
+  }),
   defineStep(8, 'finishSync', { phone }),
   defineStep(2, 'finishAllSyncs'),
   defineStep(2, 'deliverLateRequest', { phone, target }),
