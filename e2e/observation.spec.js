@@ -5,6 +5,7 @@ import {
   getTitleInput,
   openAssignment,
   openPinnedForm,
+  SITE_NAME,
 } from './support/formSteps.js';
 import { getButton, openObservation } from './support/photoSteps.js';
 
@@ -24,7 +25,6 @@ test('restores the pin and the text of a draft after a restart, without pushing 
   await phone.signIn();
   await openAssignment(page);
   await openPinnedForm(page, touch);
-  const position = await page.getByText(/% across/).textContent();
   await getTitleInput(page).fill(TITLE);
   // The assignment screen below the form lists the draft once it is stored.
   await expect(page.locator(`[aria-label^="${TITLE}"]`)).toBeAttached();
@@ -33,7 +33,7 @@ test('restores the pin and the text of a draft after a restart, without pushing 
   await getButton(page, new RegExp(`^${TITLE}`)).tap();
 
   await expect(getTitleInput(page)).toHaveValue(TITLE);
-  await expect(page.getByText(position)).toBeVisible();
+  await expect(page.getByText('Level 1 · centre left')).toBeVisible();
   await expectStoredObservations(server, []);
 });
 
@@ -54,7 +54,7 @@ test('scrolls to the first error on Save', async ({ page, phone }) => {
 test('stores a title of 100 emoji that was pasted with a NUL', async ({ page, phone, server }) => {
   const title = '🔥'.repeat(100);
   await phone.signIn();
-  await openObservation(page, 'Harbour Point Offices', 7);
+  await openObservation(page, SITE_NAME, 7);
 
   await getTitleInput(page).fill(`${title}\0`);
   await getButton(page, 'Save observation').tap();

@@ -48,6 +48,7 @@ async function triggerSync(phone) {
 
 test('new observation', async ({ page, phone, touch }) => {
   await phone.signIn();
+  await phone.waitUntilSynced();
   await openAssignment(page);
   await openPinnedForm(page, touch);
   await captureState(page, 'observation-new-with-pin');
@@ -81,6 +82,7 @@ test('new observation', async ({ page, phone, touch }) => {
 
 test('new observation with a drawing', async ({ page, phone, touch }) => {
   await phone.signIn();
+  await phone.waitUntilSynced();
   await openAssignment(page);
   const viewport = await openPlan(page);
   await getButton(page, 'Draw').tap();
@@ -92,6 +94,7 @@ test('new observation with a drawing', async ({ page, phone, touch }) => {
 
 test('new observation without a plan', async ({ page, phone }) => {
   await phone.signIn();
+  await phone.waitUntilSynced();
   await openAssignment(page);
   await getButton(page, 'Add observation').tap();
   await captureAtText(page, 'Pin on a plan', 'observation-without-plan');
@@ -99,6 +102,7 @@ test('new observation without a plan', async ({ page, phone }) => {
 
 test('saved observation', async ({ page, phone, server }) => {
   await phone.signIn();
+  await phone.waitUntilSynced();
   await openObservation(page, SITE_NAME, 7);
   await captureAtText(page, 'Edit on plan', 'observation-saved');
 
@@ -117,6 +121,7 @@ test('saved observation', async ({ page, phone, server }) => {
 
 test('read-only observation', async ({ page, phone }) => {
   await phone.signIn();
+  await phone.waitUntilSynced();
   await openObservation(page, 'Northgate Library', 1);
   await captureAtText(page, 'Severity', 'observation-read-only');
 });
@@ -132,6 +137,7 @@ test('long title, labels and number', async ({ page, phone, server }) => {
     [JSON.stringify(LONG_FIELDS), LONG_TITLE],
   );
   await phone.signIn();
+  await phone.waitUntilSynced();
   await openObservation(page, SITE_NAME, 128);
   await captureAtText(page, 'Edit on plan', 'observation-long-title');
 

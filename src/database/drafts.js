@@ -20,9 +20,13 @@ export function listDraftSummaries(database) {
 /**
  * Stores the form's unvalidated content. A write that arrives after the observation was saved
  * (`isNew`) or deleted (not `isNew`), or after its assignment was deleted, is ignored.
+ * With `isSilent` the subscribers are not told, so lists of drafts are stale until the next write.
  */
-export function saveDraft(database, { observationId, assignmentId, isNew, content, nowMs }) {
-  return database.write(['drafts'], (transaction) =>
+export function saveDraft(
+  database,
+  { observationId, assignmentId, isNew, content, nowMs, isSilent = false },
+) {
+  return database.write(isSilent ? [] : ['drafts'], (transaction) =>
     transaction.execute(
       `INSERT OR REPLACE INTO drafts (observation_id, assignment_id, is_new, content_json, updated_at)
        SELECT $observationId, id, $isNew, $content, $now FROM assignments

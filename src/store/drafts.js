@@ -7,7 +7,7 @@ export const useDraftSummaries = createQueryHook(
   drafts.listDraftSummaries,
 );
 
-/** Takes `{ assignmentId, observationId, isNew, content }`. */
+/** Takes `{ assignmentId, observationId, isNew, content, isSilent? }`. */
 export function saveDraft(draft) {
   return (dispatch, getState, { database, services }) =>
     drafts.saveDraft(database, { ...draft, nowMs: services.getNowMs() });

@@ -75,13 +75,15 @@ test('drops the draft of an edit that was typed back to the saved text', async (
   await waitFor(() => expect(listDrafts(app)).toEqual([]));
 });
 
-test('keeps the draft on Back when asked to', async () => {
+test('lists the draft with its latest title after Keep draft', async () => {
   const app = await renderNewForm();
+  await typeText(TITLE_LABEL, 'Loose');
   await typeText(TITLE_LABEL, 'Loose handrail');
+  await waitForDraft(app, { title: 'Loose handrail' });
 
   await leaveForm('Keep draft');
 
-  expect(listDrafts(app)).toMatchObject([{ title: 'Loose handrail' }]);
+  expect(await screen.findByRole('button', { name: /^Loose handrail/ })).toBeOnTheScreen();
 });
 
 test('discards the draft on Back when asked to', async () => {

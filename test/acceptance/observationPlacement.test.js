@@ -45,7 +45,10 @@ test('restores the pin and the title of a new observation after a kill', async (
   await pressButton(/^Loose handrail/);
 
   expect(await screen.findByLabelText(TITLE_LABEL)).toHaveDisplayValue('Loose handrail');
-  expect(screen.getByText('Ground floor · 25% across, 75% down')).toBeOnTheScreen();
+  expect(screen.getByText('Ground floor · bottom left')).toBeOnTheScreen();
+  expect(await saveAndSync(app)).toMatchObject([
+    { pinX: expect.closeTo(0.25), pinY: expect.closeTo(0.75) },
+  ]);
 });
 
 test('asks before leaving a form that holds only a drawing', async () => {

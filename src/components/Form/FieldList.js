@@ -2,7 +2,7 @@ import { startTransition, useEffect, useState } from 'react';
 import { FormField } from './FormField.js';
 
 const INITIAL_FIELD_COUNT = 8;
-const BATCH_FIELD_COUNT = 24;
+const BATCH_FIELD_COUNT = 16;
 
 /**
  * Mounts a screenful of `fields` at once and the others in low-priority batches, so that a long

@@ -31,13 +31,13 @@ export const FormField = memo(function FormField({ control, field, isReadOnly, o
     return <ReadOnlyAnswer label={field.label} text={isBlank(value) ? null : formatInput(value)} />;
   }
 
-  const canClear = isClearable && !field.required && value !== null;
   return (
     <View ref={viewRef} style={styles.field}>
       <FieldLabel
         field={field}
         hint={getHint?.(field, value)}
-        onClear={canClear ? () => onChange(null) : undefined}
+        hasValue={value !== null}
+        onClear={isClearable && !field.required ? () => onChange(null) : null}
       />
       <Input
         field={field}

@@ -156,7 +156,7 @@ export function ObservationEditor({ initialState, routePlacement, showsErrorsIni
 }
 
 const styles = StyleSheet.create({
-  content: { ...CONTENT_COLUMN, paddingBottom: SPACING.xl },
+  content: { ...CONTENT_COLUMN, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
   banner: { marginBottom: SPACING.md },
   photos: { marginTop: SPACING.lg },
   templateName: { marginTop: SPACING.xl, marginBottom: -SPACING.xs },

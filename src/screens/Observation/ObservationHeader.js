@@ -12,11 +12,17 @@ import { SPACING } from '../../styles/tokens.js';
 
 const DELETE_FAILURE = 'The observation could not be deleted. Try again.';
 
-const formatPercentage = (fraction) => `${Math.round(fraction * 100)}%`;
+const REGION_NAMES = [
+  ['top left', 'top centre', 'top right'],
+  ['centre left', 'centre', 'centre right'],
+  ['bottom left', 'bottom centre', 'bottom right'],
+];
+
+const getRegionIndex = (coordinate) => Math.min(Math.floor(coordinate * 3), 2);
 
 function describePosition(floorPlan, { pinX, pinY }) {
   if (!floorPlan || pinX === null) return 'Not on a plan';
-  return `${floorPlan.levelLabel} · ${formatPercentage(pinX)} across, ${formatPercentage(pinY)} down`;
+  return `${floorPlan.levelLabel} · ${REGION_NAMES[getRegionIndex(pinY)][getRegionIndex(pinX)]}`;
 }
 
 /** The number and position of the observation, and its deletion. */

@@ -10,7 +10,7 @@ import { createStylesHook } from '../../styles/theme.js';
 import { RADII, SPACING } from '../../styles/tokens.js';
 
 const PIN_PREVIEW_HEIGHT = 120;
-const DRAWING_PREVIEW_HEIGHT = 168;
+const DRAWING_PREVIEW_HEIGHT = 148;
 
 /** The plan around the pin and the drawing. `floorPlan` is undefined without a plan. */
 export function PlacementPreview({ control, target, floorPlan, placement, canEdit }) {
@@ -59,7 +59,7 @@ export function PlacementPreview({ control, target, floorPlan, placement, canEdi
   return (
     <Touchable label="Edit on plan" onPress={openPlan} style={styles.frame}>
       {crop}
-      <View style={styles.editBadge}>
+      <View style={placement.drawing ? styles.editBar : styles.editBadge}>
         <Text variant="label" color="primaryText" maxFontSizeMultiplier={1.4}>
           Edit on plan
         </Text>
@@ -74,6 +74,14 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.border,
+  },
+  // A badge would cover part of the drawing.
+  editBar: {
+    alignItems: 'center',
+    padding: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
   },
   editBadge: {
     position: 'absolute',

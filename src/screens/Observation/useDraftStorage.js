@@ -17,11 +17,14 @@ export function useDraftStorage({ form, target, placement, hasChanges, getDraft,
   const { appState } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
 
-  const writeDraft = useEffectEvent(({ isLeaving = false } = {}) => {
+  const writeDraft = useEffectEvent(({ isLeaving = false, isSilent = false } = {}) => {
     // A write queued behind Save or Discard would bring the draft back.
     if (exit.isClosingNow()) return;
     const isNeeded = hasChanges || (isNew && !isLeaving);
-    dispatch(isNeeded ? saveDraft(getDraft()) : discardUnchangedDraft(observationId)).then(
+    const thunk = isNeeded
+      ? saveDraft({ ...getDraft(), isSilent })
+      : discardUnchangedDraft(observationId);
+    dispatch(thunk).then(
       () => setHasFailed(false),
       (error) => {
         console.error(error);
@@ -44,7 +47,8 @@ export function useDraftStorage({ form, target, placement, hasChanges, getDraft,
     const unsubscribeFromInputs = subscribe({
       formState: { values: true },
       callback: () => {
-        timer ??= setTimeout(() => flush(), WRITE_INTERVAL_MS);
+        // The screens that list drafts are covered by the form and must not render while it is typed in.
+        timer ??= setTimeout(() => flush({ isSilent: true }), WRITE_INTERVAL_MS);
       },
     });
     const unsubscribeFromAppState = appState.subscribe(() => flush());

@@ -19,14 +19,17 @@ export function useEditTarget(initialState, isDeleting) {
   const isRemoved = initialState.isSaved && observation === null && !isDeleting;
   const observationId = isRemoved ? replacementId : initialState.observationId;
   const number = useDisplayedNumber({ assignmentId, observationId });
+  const isAssignmentRemoved = assignment === null;
+  // Without its record, the query gives a next free number that will never be used.
+  const hasLiveNumber = number !== undefined && !isDeleting && !isAssignmentRemoved;
 
   return {
     assignmentId,
     observationId,
-    number: isDeleting ? initialState.number : (number ?? initialState.number),
+    number: hasLiveNumber ? number : initialState.number,
     isNew: !initialState.isSaved || isRemoved,
     isRemoved,
-    isAssignmentRemoved: assignment === null,
+    isAssignmentRemoved,
     isCompleted: isReadOnly(assignment ?? initialState.assignment),
   };
 }
