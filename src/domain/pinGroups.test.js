@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { projectPoint } from './geometry.js';
 import { findTouchedGroup, getPinPoint, groupPins } from './pinGroups.js';
 import { SEVERITIES } from './severity.js';

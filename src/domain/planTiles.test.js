@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { listVisibleTiles, MAX_MOUNTED_TILE_COUNT } from './planTiles.js';
 
 const SEEDED = { seed: 4 };

@@ -9,7 +9,8 @@ import {
   renderPlan,
   tapPin,
 } from '../support/floorPlan.js';
-import { pressButton, renderSignedInApp } from '../support/renderApp.js';
+import { TITLE_LABEL } from '../support/observationForm.js';
+import { pressButton, renderSignedInApp, typeText } from '../support/renderApp.js';
 import { drawStroke, longPressViewport } from '../support/viewport.js';
 
 const UNAVAILABLE_MESSAGE = 'Plan not available offline. Sync when connected.';
@@ -87,6 +88,22 @@ test('explains that the office removed the assignment of the open plan', async (
   await app.syncNow();
 
   expect(await screen.findByText('No longer on your list')).toBeOnTheScreen();
+});
+
+test('lets a former assignee finish a draft but not start an observation', async () => {
+  const app = await renderPlan();
+  await longPressViewport(getPlanPoint([0.5, 0.5]));
+  await typeText(TITLE_LABEL, 'Door jams');
+  await pressButton('Back');
+  await pressButton('Keep draft');
+
+  const colleague = app.office.addUser({ email: 'colleague@example.com' });
+  app.office.updateAssignment(app.assignmentId, { assigneeId: colleague.id });
+  await app.syncNow();
+
+  expect(await screen.findByText('No longer assigned to you')).toBeOnTheScreen();
+  expect(await findButton('Draft pin, Door jams')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Pin|Draw)$/ })).toBeNull();
 });
 
 describe('the plan of a completed assignment', () => {

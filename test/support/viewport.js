@@ -28,6 +28,13 @@ export const tapViewport = (point) => firePress('viewport-tap', point);
 
 export const longPressViewport = (point) => firePress('viewport-long-press', point);
 
+export const doubleTapViewport = (point) => firePress('viewport-double-tap', point);
+
+export function flingViewport(event) {
+  const startEvent = { translationX: 0, translationY: 0, velocityY: 0 };
+  return fireGesture('viewport-pan', [startEvent, startEvent, { ...startEvent, ...event }]);
+}
+
 export const drawStroke = (...points) => fireGesture('drawing-stroke', points.map(convertPoint));
 
 /** The second finger comes down after the first has moved through `points`. */

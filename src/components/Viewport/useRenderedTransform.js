@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { isRenderStale } from '../../domain/viewport.js';
@@ -15,16 +15,20 @@ export function useRenderedTransform({ motion, layout, initialTransform }) {
   const publishedTransform = useSharedValue(initialTransform);
   const idleTimer = useSharedValue(null);
 
+  // As a transition, mounting a screenful of pins or tiles does not delay the response to a tap.
+  const renderTransform = (nextTransform) => startTransition(() => setTransform(nextTransform));
+
   useAnimatedReaction(
     () => readTransform(motion),
     (currentTransform) => {
       const publishTransform = () => {
+        idleTimer.set(null);
         const { x, y, zoom } = publishedTransform.get();
         const isUnchanged =
           x === currentTransform.x && y === currentTransform.y && zoom === currentTransform.zoom;
         if (isUnchanged) return;
         publishedTransform.set(currentTransform);
-        scheduleOnRN(setTransform, currentTransform);
+        scheduleOnRN(renderTransform, currentTransform);
       };
       if (idleTimer.get() !== null) clearTimeout(idleTimer.get());
       if (isRenderStale(publishedTransform.get(), currentTransform, layout)) publishTransform();

@@ -1,8 +1,14 @@
 import { canAddObservation, isReadOnly } from '../../domain/assignmentStatus.js';
+import { formatCount } from '../../domain/text.js';
 import { SPACING } from '../../styles/tokens.js';
 import { PinListSheet } from './PinListSheet.js';
 import { PinPreview } from './PinPreview.js';
 import { BrowsingToolbar } from './PlanToolbars.js';
+
+function getListTitle({ pins, isGroup }, levelLabel) {
+  if (pins.length === 0) return levelLabel;
+  return `${formatCount(pins.length, 'pin')} ${isGroup ? 'at this spot' : `on ${levelLabel}`}`;
+}
 
 /** What floats over a plan in browsing mode: the toolbar or the selected pin, and the pin list. */
 export function BrowsingControls({ level, layout, pinCount, selection, onOpen, onDraw, onPin }) {
@@ -35,7 +41,7 @@ export function BrowsingControls({ level, layout, pinCount, selection, onOpen, o
       )}
       {list && (
         <PinListSheet
-          title={`${list.pins.length} ${list.isGroup ? 'at this spot' : `on ${floorPlan.levelLabel}`}`}
+          title={getListTitle(list, floorPlan.levelLabel)}
           pins={list.pins}
           emptyMessage={
             canAdd

@@ -6,7 +6,7 @@ import { PinLayer } from '../../components/FloorPlan/PinLayer.js';
 import { PlanImage } from '../../components/FloorPlan/PlanImage.js';
 import { IconButton } from '../../components/IconButton.js';
 import { containsPoint, normalizePoint } from '../../domain/geometry.js';
-import { createStylesHook } from '../../styles/theme.js';
+import { createStylesHook, useIsDark } from '../../styles/theme.js';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/tokens.js';
 import { useBackSwipeLock } from './useBackSwipeLock.js';
 
@@ -31,6 +31,7 @@ export function PlanCanvas({
   children,
 }) {
   const styles = useStyles();
+  const isDark = useIsDark();
   const isBrowsing = mode === 'browsing';
   const isDrawing = mode === 'drawing';
   const moveCrosshair = (point) => viewport.showPoint(normalizePoint(point, viewport.getFrame()));
@@ -43,7 +44,7 @@ export function PlanCanvas({
   useBackSwipeLock(isDrawing);
 
   return (
-    <View style={styles.canvas}>
+    <View style={[styles.canvas, isDark && styles.darkCanvas]}>
       <DrawingViewport
         viewport={viewport}
         editor={editor}
@@ -88,6 +89,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.fill,
   },
+  darkCanvas: { backgroundColor: colors.background },
   fitButton: {
     position: 'absolute',
     top: SPACING.md,

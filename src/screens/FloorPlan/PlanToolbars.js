@@ -63,7 +63,8 @@ export function PlacingToolbar({
 
 const styles = StyleSheet.create({
   toolbar: { justifyContent: 'space-between' },
-  listButton: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+  // On a narrow screen a long count wraps inside its button, and the toolbar keeps one row.
+  listButton: { flexGrow: 2, flexBasis: 104, paddingHorizontal: SPACING.xs },
   action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   badge: { paddingRight: SPACING.sm },
 });
