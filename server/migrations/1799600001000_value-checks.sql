@@ -54,14 +54,17 @@ RETURN jsonb_array_length(fields) <= 300 AND jsonb_array_length(fields) = (
   ).key') AS field_key
 );
 
+-- The body is a string because pg_dump writes a parsed path without the parentheses before
+-- .ceiling(), and the restored check would then reject valid rows.
 CREATE FUNCTION is_valid_tile_grid(tile_grid jsonb) RETURNS boolean
-LANGUAGE sql IMMUTABLE STRICT
-RETURN coalesce(tile_grid @@ 'strict
+LANGUAGE sql IMMUTABLE STRICT AS $$
+SELECT coalesce(tile_grid @@ 'strict
   $.widthPx >= 1 && $.heightPx >= 1 && $.tileSizePx >= 1
   && $.columnCount == ($.widthPx / $.tileSizePx).ceiling()
   && $.rowCount == ($.heightPx / $.tileSizePx).ceiling()
   && $.keys.size() == $.columnCount * $.rowCount
   && !exists($.keys[*] ? (@.type() != "string"))', false);
+$$;
 
 CREATE FUNCTION list_plan_media_keys(image_key text, thumbnail_key text, tile_grid jsonb)
 RETURNS text[] LANGUAGE sql IMMUTABLE

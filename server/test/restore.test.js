@@ -10,12 +10,21 @@ import {
   buildStatusChange,
   createJpeg,
   editRecord,
+  insertRow,
 } from './support/fixtures.js';
 import { useTestServer } from './support/useTestServer.js';
 
 const ADMIN_PATH = path.join(import.meta.dirname, '../src/cli/main.js');
 const runCommand = promisify(execFile);
 const server = useTestServer();
+const TILE_GRID = {
+  widthPx: 1500,
+  heightPx: 1000,
+  tileSizePx: 1024,
+  columnCount: 2,
+  rowCount: 1,
+  keys: ['plans/left.png', 'plans/right.png'],
+};
 let restoredDatabase;
 let restoredClient;
 let phone;
@@ -23,6 +32,14 @@ let phone;
 // Follows docs/deployment.md: back up, keep working, restore into an empty database, reset the epoch.
 beforeAll(async () => {
   const { client, user, assignment, observation } = await server.createInspectorWithWork();
+  await insertRow(server.pool, 'floor_plans', {
+    assignment_id: assignment.id,
+    level_label: 'Roof',
+    image_key: assignment.imageKey,
+    width_px: 64,
+    height_px: 64,
+    tile_grid: TILE_GRID,
+  });
   const dumpPath = path.join(server.mediaDirectory, 'floornote.dump');
   await runCommand('pg_dump', ['--format=custom', '--file', dumpPath, server.databaseUrl]);
 
@@ -55,6 +72,11 @@ afterAll(() => restoredDatabase.drop());
 it('tells a phone that the database has a new epoch', async () => {
   const { databaseEpoch } = await restoredClient.pull({ since: phone.pulledAt });
   expect(databaseEpoch).not.toBe(phone.databaseEpoch);
+});
+
+it('restores a floor plan that has tiles', async () => {
+  const { floorPlans } = await restoredClient.pull();
+  expect(floorPlans.map(({ tileGrid }) => tileGrid)).toContainEqual(TILE_GRID);
 });
 
 it('regains what the backup lacks when a phone resends what it holds', async () => {
