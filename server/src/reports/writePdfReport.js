@@ -1,19 +1,27 @@
+import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { pMapIterable } from 'p-map';
+import pMap, { pMapIterable } from 'p-map';
 import PDFDocument from 'pdfkit';
 import { drawContents, drawContentsPageNumbers } from './pdf/contents.js';
 import { drawFooters } from './pdf/footers.js';
 import { readPhoto, readPlanRaster } from './pdf/images.js';
 import { drawObservation } from './pdf/observationBlock.js';
 import { PageFlow } from './pdf/PageFlow.js';
-import { createPlanCrops } from './pdf/planCrops.js';
+import { writePlanCrops } from './pdf/planCrops.js';
 import { drawPlanPage } from './pdf/planPage.js';
 import { drawSummary } from './pdf/summary.js';
 import { FONT_PATHS } from './pdf/theme.js';
 
 // How many observations have their photos decoded ahead of the one being drawn.
-const PREFETCH_COUNT = 3;
+const PREFETCH_COUNT = 2;
+// Each concurrent photo adds about 25 MB of peak memory.
+const PHOTO_CONCURRENCY = 2;
+// File writes share a thread pool with sharp, so each must carry a lot to keep up.
+const WRITE_BUFFER_BYTE_COUNT = 4 * 2 ** 20;
 
 function createDocument({ assignment, organisation }) {
   const document = new PDFDocument({
@@ -32,24 +40,28 @@ function createDocument({ assignment, organisation }) {
 }
 
 /** Draws a page per plan, and returns the crops by observation id. */
-async function drawPlans(flow, report, onProgress) {
+async function drawPlans(flow, report, { cropDirectory, finishStep }) {
   const { floorPlans, mediaPaths } = report;
+  const totalCount = report.observations.filter(({ floorPlanId }) => floorPlanId).length;
   const crops = new Map();
-  for (const [index, floorPlan] of floorPlans.entries()) {
-    const observations = report.observations.filter((o) => o.floorPlanId === floorPlan.id);
+  for (const floorPlan of floorPlans) {
+    const observations = report.observations.filter(
+      ({ floorPlanId }) => floorPlanId === floorPlan.id,
+    );
     const overview = await readPlanRaster(mediaPaths.get(floorPlan.imageKey));
     await drawPlanPage(flow, { floorPlan, overview, observations });
-    if (overview) {
-      const entries = await createPlanCrops({ floorPlan, overview, observations, mediaPaths });
-      for (const [observationId, crop] of entries) crops.set(observationId, crop);
+    if (!overview) continue;
+    const plan = { floorPlan, overview, observations, mediaPaths, cropDirectory };
+    for await (const [observationId, crop] of writePlanCrops(plan)) {
+      crops.set(observationId, crop);
+      await finishStep({ stage: 'Plan crops', completedCount: crops.size, totalCount });
     }
-    onProgress({ stage: 'Floor plans', completedCount: index + 1, totalCount: floorPlans.length });
   }
   return crops;
 }
 
 /** Draws every observation, and returns the page numbers by observation id. */
-async function drawObservations(flow, report, crops, onProgress) {
+async function drawObservations(flow, report, { crops, finishStep }) {
   const { observations, mediaPaths } = report;
   const readPhotoEntry = async (photo) => ({
     photo,
@@ -58,27 +70,25 @@ async function drawObservations(flow, report, crops, onProgress) {
   const readBlock = async (observation) => ({
     observation,
     crop: crops.get(observation.id),
-    photos: await Promise.all(observation.photos.map(readPhotoEntry)),
+    photos: await pMap(observation.photos, readPhotoEntry, { concurrency: PHOTO_CONCURRENCY }),
   });
   const pageNumbers = new Map();
   if (observations.length > 0) flow.addPage();
-  for await (const block of pMapIterable(observations, readBlock, {
-    concurrency: PREFETCH_COUNT,
-  })) {
+  const prefetchOptions = { concurrency: 1, backpressure: PREFETCH_COUNT };
+  for await (const block of pMapIterable(observations, readBlock, prefetchOptions)) {
     pageNumbers.set(block.observation.id, drawObservation(flow, block, report));
-    crops.delete(block.observation.id);
     const totalCount = observations.length;
-    onProgress({ stage: 'Observations', completedCount: pageNumbers.size, totalCount });
+    await finishStep({ stage: 'Observations', completedCount: pageNumbers.size, totalCount });
   }
   return pageNumbers;
 }
 
-async function drawReport(document, report, onProgress) {
+async function drawReport(document, report, { cropDirectory, finishStep }) {
   const flow = new PageFlow(document);
   drawSummary(flow, report);
   const pageNumberCells = drawContents(flow, report.observations);
-  const crops = await drawPlans(flow, report, onProgress);
-  const pageNumbers = await drawObservations(flow, report, crops, onProgress);
+  const crops = await drawPlans(flow, report, { cropDirectory, finishStep });
+  const pageNumbers = await drawObservations(flow, report, { crops, finishStep });
   drawContentsPageNumbers(document, pageNumberCells, pageNumbers);
   drawFooters(document, report.assignment);
   document.end();
@@ -86,7 +96,24 @@ async function drawReport(document, report, onProgress) {
 
 /** Streams the report to outputPath. Images are written as they are drawn, not held in memory. */
 export async function writePdfReport(report, outputPath, onProgress) {
+  const cropDirectory = await mkdtemp(path.join(tmpdir(), 'floornote-crops-'));
   const document = createDocument(report);
-  drawReport(document, report, onProgress).catch((error) => document.destroy(error));
-  await pipeline(document, createWriteStream(outputPath));
+  const output = createWriteStream(outputPath, { highWaterMark: WRITE_BUFFER_BYTE_COUNT });
+
+  // pdfkit ignores backpressure and write errors, so drawing checks for both between steps.
+  async function finishStep(progress) {
+    onProgress(progress);
+    if (output.errored) throw output.errored;
+    if (output.writableNeedDrain) await once(output, 'drain');
+  }
+
+  const drawing = drawReport(document, report, { cropDirectory, finishStep }).catch((error) =>
+    document.destroy(error),
+  );
+  try {
+    await pipeline(document, output);
+  } finally {
+    await drawing;
+    await rm(cropDirectory, { recursive: true, force: true, maxRetries: 3 });
+  }
 }

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { limitLongestEdge, toRaster } from '../../floorPlans/raster.js';
 
-// About 250 dpi at the size at which the report prints a photo.
-const MAX_PHOTO_EDGE_PX = 880;
+// At least 216 dpi at the size at which the report prints a photo.
+const MAX_PHOTO_EDGE_PX = 744;
 const PHOTO_QUALITY = 72;
 
 // Each file is read once, so libvips' operation cache would only hold on to memory.

@@ -65,7 +65,7 @@ function createCropRow(flow, observation, crop) {
       const imageFrame = toPageFrame(crop.imageFrame);
       const planFrame = toPageFrame(crop.planFrame);
       drawFramed(document, { ...origin, ...CROP_SIZE }, () => {
-        document.image(crop.bytes, imageFrame.x, imageFrame.y, imageFrame);
+        document.image(crop.filePath, imageFrame.x, imageFrame.y, imageFrame);
         drawShapes(document, observation.drawing, { frame: planFrame, lineWidth: 2 });
         if (!hasPin(observation)) return;
         const tip = toPagePoint([observation.pinX, observation.pinY], planFrame);

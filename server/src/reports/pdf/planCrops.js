@@ -1,14 +1,17 @@
-import pMap from 'p-map';
+import path from 'node:path';
+import { pMapIterable } from 'p-map';
 import sharp from 'sharp';
-import { encodePlanImage } from '../../floorPlans/encodePlanImage.js';
-import { limitLongestEdge, openRaster, toRaster } from '../../floorPlans/raster.js';
+import { limitLongestEdge, openRaster } from '../../floorPlans/raster.js';
 import { listTileRegions } from '../../floorPlans/tiles.js';
 import { CROP_SIZE, getCropViewport } from './cropViewport.js';
 import { listPlanPoints } from './drawing.js';
 
-const MAX_CROP_EDGE_PX = 2000;
-const CROP_CONCURRENCY = 3;
-const CHANNEL_COUNT = 3;
+// 216 dpi at the printed size.
+const MAX_CROP_EDGE_PX = 3 * CROP_SIZE.width;
+const MAX_TILE_REGION_WIDTH_PX = 4096;
+const CROP_QUALITY = 78;
+// Each concurrent crop adds about 40 MB of peak memory.
+const CROP_CONCURRENCY = 2;
 
 /** Returns the whole pixels that two regions share, or null. */
 function intersectRegions(first, second) {
@@ -21,23 +24,20 @@ function intersectRegions(first, second) {
     : null;
 }
 
-/** Assembles a region from the full-resolution tiles that it overlaps. */
-async function readTileRegion(tileGrid, region, mediaPaths) {
-  const { width, height } = region;
-  const data = Buffer.alloc(width * height * CHANNEL_COUNT);
-  for (const [index, tileRegion] of listTileRegions(tileGrid).entries()) {
-    const overlap = intersectRegions(region, tileRegion);
-    if (!overlap) continue;
-    const source = { left: overlap.left - tileRegion.left, top: overlap.top - tileRegion.top };
-    const tile = sharp(mediaPaths.get(tileGrid.keys[index])).extract({ ...overlap, ...source });
-    const pixels = await tile.removeAlpha().raw().toBuffer();
-    const rowByteCount = overlap.width * CHANNEL_COUNT;
-    for (let row = 0; row < overlap.height; row += 1) {
-      const pixelIndex = (overlap.top - region.top + row) * width + overlap.left - region.left;
-      pixels.copy(data, pixelIndex * CHANNEL_COUNT, row * rowByteCount, (row + 1) * rowByteCount);
-    }
-  }
-  return { data, info: { width, height, channels: CHANNEL_COUNT } };
+/** Starts a pipeline on a region, joined from the full-resolution tiles that it overlaps. */
+function openTileRegion(tileGrid, region, mediaPaths) {
+  const tiles = listTileRegions(tileGrid)
+    .map((tileRegion, index) => ({ ...tileRegion, key: tileGrid.keys[index] }))
+    .filter((tile) => intersectRegions(region, tile));
+  const [origin] = tiles;
+  const tilePaths = tiles.map(({ key }) => mediaPaths.get(key));
+  const across = tiles.filter(({ top }) => top === origin.top).length;
+  const image = tiles.length > 1 ? sharp(tilePaths, { join: { across } }) : sharp(tilePaths[0]);
+  return image.extract({
+    ...region,
+    left: region.left - origin.left,
+    top: region.top - origin.top,
+  });
 }
 
 function locateCrop(points, size) {
@@ -55,34 +55,36 @@ function locateCrop(points, size) {
 }
 
 /** Prefers the tiles, where a large sheet's labels are legible, unless the crop spans many. */
-async function createCrop(points, { tileGrid, overview, mediaPaths }) {
+function openCrop(points, { tileGrid, overview, mediaPaths }) {
   const tileCrop = tileGrid && locateCrop(points, tileGrid);
-  if (tileCrop && tileCrop.region.width <= 2 * MAX_CROP_EDGE_PX) {
-    const raster = await readTileRegion(tileGrid, tileCrop.region, mediaPaths);
-    return { ...tileCrop, bytes: await encodeCrop(openRaster(raster)) };
+  if (tileCrop && tileCrop.region.width <= MAX_TILE_REGION_WIDTH_PX) {
+    return { ...tileCrop, pipeline: openTileRegion(tileGrid, tileCrop.region, mediaPaths) };
   }
   const crop = locateCrop(points, { widthPx: overview.info.width, heightPx: overview.info.height });
-  return { ...crop, bytes: await encodeCrop(openRaster(overview).extract(crop.region)) };
-}
-
-async function encodeCrop(pipeline) {
-  const raster = await toRaster(limitLongestEdge(pipeline, MAX_CROP_EDGE_PX));
-  return (await encodePlanImage(raster)).bytes;
+  return { ...crop, pipeline: openRaster(overview).extract(crop.region) };
 }
 
 /**
- * Crops a plan around each observation that has a position, decoding the plan once.
+ * Crops a plan around each observation that has a position, decoding the plan once. The crops are
+ * written to cropDirectory, because hundreds of them would not fit the memory budget.
  *
- * @returns {Promise<[string, { bytes: Buffer, imageFrame: object, planFrame: object }][]>}
+ * @returns {AsyncIterable<[string, { filePath: string, imageFrame: object, planFrame: object }]>}
  *   Entries by observation id. The frames give the position of the cropped image and of the whole
  *   plan, relative to the top left corner of a box of CROP_SIZE.
  */
-export function createPlanCrops({ floorPlan, overview, observations, mediaPaths }) {
+export function writePlanCrops({ floorPlan, overview, observations, mediaPaths, cropDirectory }) {
   const hasAllTiles = floorPlan.tileGrid?.keys.every((key) => mediaPaths.has(key));
   const source = { tileGrid: hasAllTiles ? floorPlan.tileGrid : null, overview, mediaPaths };
-  return pMap(
-    observations.filter((observation) => listPlanPoints(observation).length > 0),
-    async (observation) => [observation.id, await createCrop(listPlanPoints(observation), source)],
-    { concurrency: CROP_CONCURRENCY },
-  );
+
+  async function writeCrop(observation) {
+    const { pipeline, imageFrame, planFrame } = openCrop(listPlanPoints(observation), source);
+    const filePath = path.join(cropDirectory, `${observation.id}.jpg`);
+    await limitLongestEdge(pipeline, MAX_CROP_EDGE_PX)
+      .jpeg({ quality: CROP_QUALITY })
+      .toFile(filePath);
+    return [observation.id, { filePath, imageFrame, planFrame }];
+  }
+
+  const positioned = observations.filter((observation) => listPlanPoints(observation).length > 0);
+  return pMapIterable(positioned, writeCrop, { concurrency: CROP_CONCURRENCY });
 }

@@ -12,7 +12,22 @@ export async function hasObservation(database, id) {
   return rowCount > 0;
 }
 
-/** Oldest first. templateFields is null if the revision's template no longer exists. */
+/** The field labels of each template version that the observation's revisions use. */
+export async function selectRevisionFieldLabels(database, observationId) {
+  const { rows } = await database.query(
+    `SELECT id AS "templateId", version AS "templateVersion",
+       (SELECT json_object_agg(field ->> 'key', field ->> 'label')
+        FROM jsonb_array_elements(fields) AS field) AS labels
+     FROM templates
+     WHERE (id, version) IN (
+       SELECT template_id, template_version FROM observation_revisions WHERE observation_id = $1
+     )`,
+    [observationId],
+  );
+  return rows;
+}
+
+/** Oldest first. */
 export async function selectRevisions(database, observationId) {
   const { rows } = await database.query(
     `SELECT reason, format_instant(recorded_at) AS "recordedAt",
@@ -24,8 +39,6 @@ export async function selectRevisions(database, observationId) {
        title, severity, note, pin_x AS "pinX", pin_y AS "pinY", drawing,
        template_id AS "templateId", template_version AS "templateVersion",
        template_values AS "values",
-       (SELECT fields FROM templates WHERE id = template_id AND version = template_version)
-         AS "templateFields",
        format_instant(created_at) AS "createdAt", format_instant(updated_at) AS "updatedAt",
        format_instant(deleted_at) AS "deletedAt"
      FROM observation_revisions WHERE observation_id = $1

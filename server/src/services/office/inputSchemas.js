@@ -1,11 +1,17 @@
+import JSON5 from 'json5';
 import { DateTime, Info } from 'luxon';
 import { z } from 'zod';
 import { InputError } from './InputError.js';
 
+// Tabs and line breaks are allowed.
+const CONTROL_CHARACTER_PATTERN = /[^\P{Control}\t\r\n]/u;
+
 /** Error option for a schema: states the expected value and quotes the received one. */
 export const expecting = (expected) => ({
   error: ({ input }) =>
-    input === undefined ? 'is required' : `must be ${expected}, received ${JSON.stringify(input)}`,
+    input === undefined
+      ? 'is required'
+      : `must be ${expected}, received ${JSON5.stringify(input, { quote: '"' })}`,
 });
 
 export function createTextSchema(maxLength) {
@@ -16,7 +22,10 @@ export function createTextSchema(maxLength) {
     .max(maxLength, {
       error: ({ input }) => `must be at most ${maxLength} characters, received ${input.length}`,
     })
-    .refine((text) => text.isWellFormed() && !text.includes('\0'), 'contains an invalid character');
+    .refine(
+      (text) => text.isWellFormed() && !CONTROL_CHARACTER_PATTERN.test(text),
+      'contains a control character',
+    );
 }
 
 export function createRequiredTextSchema(maxLength) {

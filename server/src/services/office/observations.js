@@ -1,7 +1,7 @@
-import { pairAnswers } from '../../reports/answers.js';
 import {
   hasObservation,
   markObservationDeleted,
+  selectRevisionFieldLabels,
   selectRevisions,
 } from '../../repositories/office/observations.js';
 import { InputError } from './InputError.js';
@@ -14,6 +14,17 @@ export async function deleteObservation({ pool }, input) {
   }
 }
 
+/** Labels by field key, in the template's order. A value without a field is labelled with its key. */
+function getAnswerLabels({ templateId, templateVersion, values }, fieldLabels) {
+  const version = fieldLabels.find(
+    (other) => other.templateId === templateId && other.templateVersion === templateVersion,
+  );
+  const labels = new Map(Object.entries(version?.labels ?? {}));
+  const keys = new Set([...labels.keys(), ...Object.keys(values)]);
+  const answeredKeys = [...keys].filter((key) => Object.hasOwn(values, key));
+  return Object.fromEntries(answeredKeys.map((key) => [key, labels.get(key) ?? key]));
+}
+
 /** Lists earlier and superseded versions, oldest first, also of a deleted observation. */
 export async function listRevisions({ pool }, input) {
   const { observationId } = parseInput({ observationId: idSchema }, input);
@@ -21,9 +32,9 @@ export async function listRevisions({ pool }, input) {
   if (revisions.length === 0 && !(await hasObservation(pool, observationId))) {
     throw new InputError(`No observation has the id ${observationId}.`);
   }
-  return revisions.map(({ templateFields, ...revision }) => {
-    const answers = pairAnswers(templateFields ?? [], revision.values);
-    const labels = Object.fromEntries(answers.map(({ field }) => [field.key, field.label]));
-    return { ...revision, labels };
-  });
+  const fieldLabels = await selectRevisionFieldLabels(pool, observationId);
+  return revisions.map((revision) => ({
+    ...revision,
+    labels: getAnswerLabels(revision, fieldLabels),
+  }));
 }
