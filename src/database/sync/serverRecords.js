@@ -11,8 +11,10 @@ const copyColumns = (columns) =>
 function createUpsert({ table, columns, constants = {}, onConflict }) {
   const fields = columns.map(toFieldName);
   const values = [...columns.map((_, index) => `value ->> ${index}`), ...Object.values(constants)];
-  const sql = `INSERT INTO ${table} (${[...columns, ...Object.keys(constants)].join(', ')})
-    SELECT ${values.join(', ')} FROM json_each($rows) WHERE true
+  // As materialised JSONB, a row is parsed once instead of once per column.
+  const sql = `WITH records AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each($rows))
+    INSERT INTO ${table} (${[...columns, ...Object.keys(constants)].join(', ')})
+    SELECT ${values.join(', ')} FROM records WHERE true
     ON CONFLICT DO UPDATE SET ${onConflict}`;
 
   return async function upsertRecords(transaction, records) {
