@@ -35,6 +35,8 @@ test('records a pin offline, syncs it into PostgreSQL and shows it after a resta
     .poll(selectRows)
     .toEqual([{ number: 1, pin_x: expect.closeTo(0.3), pin_y: expect.closeTo(0.6) }]);
 
+  // Offline, so that the pin can only come from the phone's own database.
+  await phone.setOnline(false);
   await phone.restart();
   await openPlan(page, 'Canal Street Clinic', 'Level 1');
 

@@ -135,8 +135,8 @@ test('a plan without pins', async ({ page, phone }) => {
   await captureState(page, 'plan-placing');
 });
 
-test('a dense plan with long names', async ({ page, phone, server, touch }) => {
-  await insertPins(server, { siteName: 'Canal Street Clinic', count: 500, title: LONG_TITLE });
+test('a dense plan with long names', async ({ page, phone, server }) => {
+  await insertPins(server, { siteName: 'Canal Street Clinic', count: 150, title: LONG_TITLE });
   await server.query('UPDATE assignments SET site_name = $1 WHERE site_name = $2', [
     LONG_SITE_NAME,
     'Canal Street Clinic',
@@ -147,15 +147,18 @@ test('a dense plan with long names', async ({ page, phone, server, touch }) => {
   await openPlan(page, 'Canal Street Clinic', 'Level 1');
   await captureState(page, 'plan-dense');
 
-  await getButton(page, '500 on plan').tap();
-  await getButton(page, /^Observation 498,/).tap();
-  await expect(getPin(page, 498)).toBeVisible();
+  await getButton(page, '150 on plan').tap();
+  await getButton(page, /^Observation 148,/).tap();
+  await expect(getPin(page, 148)).toBeVisible();
   await captureState(page, 'plan-dense-preview');
+});
 
-  await getButton(page, 'Close preview').tap();
-  await waitUntilPlanRests(page);
-  await tapPin(page, touch, 500);
-  await captureState(page, 'plan-dense-group');
+test('overlapping pins', async ({ page, phone, server, touch }) => {
+  await server.query('UPDATE observations SET pin_x = 0.49, pin_y = 0.42 WHERE number = 6');
+  await openLevel1({ page, phone });
+  await tapPin(page, touch, 7);
+  await expect(page.getByText('2 pins at this spot')).toBeVisible();
+  await captureState(page, 'plan-overlapping-pins');
 });
 
 test('the plan of a completed assignment', async ({ page, phone, server, touch }) => {

@@ -14,7 +14,7 @@ const DECELERATION = 0.996;
 // A drag that starts this close to the left edge is the system's back swipe.
 const BACK_SWIPE_EDGE_PX = 20;
 
-function createPanGesture({ motion, layout, hasPinched, isDrawing, onSwipe }) {
+function createPanGesture({ motion, layout, isPanning, hasPinched, isDrawing, onSwipe }) {
   return Gesture.Pan()
     .withTestId('viewport-pan')
     .averageTouches(true)
@@ -24,6 +24,8 @@ function createPanGesture({ motion, layout, hasPinched, isDrawing, onSwipe }) {
       stopMotion(motion);
       hasPinched.set(false);
     })
+    .onStart(() => isPanning.set(true))
+    .onFinalize(() => isPanning.set(false))
     .onChange(({ changeX, changeY }) => {
       writeTransform(motion, panBy(readTransform(motion), [changeX, changeY], layout));
     })
@@ -41,11 +43,25 @@ function createPanGesture({ motion, layout, hasPinched, isDrawing, onSwipe }) {
 }
 
 // Touch positions are relative to the view on every platform, which the event's focal point is not.
-function createPinchGesture({ motion, layout, hasPinched, focalPoint }) {
+function getMidpoint([first, second]) {
+  'worklet';
+  return [(first.x + second.x) / 2, (first.y + second.y) / 2];
+}
+
+function createPinchGesture({ motion, layout, isPanning, hasPinched, focalPoint }) {
   return Gesture.Pinch()
     .withTestId('viewport-pinch')
-    .onTouchesMove(({ allTouches: [first, second] }) => {
-      if (second) focalPoint.set([(first.x + second.x) / 2, (first.y + second.y) / 2]);
+    .onTouchesDown(({ allTouches }) => {
+      if (allTouches.length > 1) focalPoint.set(getMidpoint(allTouches));
+    })
+    .onTouchesMove(({ allTouches }) => {
+      if (allTouches.length < 2) return;
+      const [previousX, previousY] = focalPoint.get();
+      const [x, y] = getMidpoint(allTouches);
+      focalPoint.set([x, y]);
+      // The image follows the fingers even before they have moved far enough to start the pan.
+      if (isPanning.get()) return;
+      writeTransform(motion, panBy(readTransform(motion), [x - previousX, y - previousY], layout));
     })
     .onStart(() => hasPinched.set(true))
     .onChange(({ scaleChange }) => {
@@ -97,10 +113,11 @@ export function useViewportGesture({
   onLongPress,
   onSwipe,
 }) {
+  const isPanning = useSharedValue(false);
   const hasPinched = useSharedValue(false);
   const { motion, layout } = viewport;
   const focalPoint = useSharedValue(layout.center);
-  const options = { motion, layout, hasPinched, focalPoint, isDrawing, onSwipe };
+  const options = { motion, layout, isPanning, hasPinched, focalPoint, isDrawing, onSwipe };
   const dragGestures = [createPanGesture(options), createPinchGesture(options), strokeGesture];
   return Gesture.Race(
     Gesture.Simultaneous(...dragGestures.filter(Boolean)),
