@@ -68,7 +68,9 @@ export function createExpoConfig(rootDirectory) {
 }
 
 export default function createProductionConfig() {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   // Fails the release build instead of the app's first launch.
-  if (process.env.NODE_ENV === 'production') parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
-  return createExpoConfig('.');
+  if (process.env.NODE_ENV === 'production') parseApiUrl(apiUrl);
+  // Inlined into the bundle instead, a previous build's URL could survive in Metro's cache.
+  return { ...createExpoConfig('.'), extra: { apiUrl } };
 }

@@ -1,5 +1,6 @@
+import Constants from 'expo-constants';
 import { parseApiUrl } from './src/platform/apiUrl.js';
 import { createDeviceServices } from './src/platform/createDeviceServices.js';
 import { registerApp } from './src/registerApp.js';
 
-registerApp(createDeviceServices(parseApiUrl(process.env.EXPO_PUBLIC_API_URL)));
+registerApp(createDeviceServices(parseApiUrl(Constants.expoConfig.extra.apiUrl)));

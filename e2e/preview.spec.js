@@ -22,3 +22,16 @@ test('keeps the session and the assignments across an offline restart', async ({
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Harbour Point Offices/ })).toBeVisible();
 });
+
+test('syncs on reconnecting after an offline restart', async ({ page, phone, server }) => {
+  await phone.signIn();
+  await phone.setOnline(false);
+  await phone.restart();
+  await server.query(
+    "UPDATE assignments SET site_name = 'Quay House' WHERE building = 'Building B'",
+  );
+
+  await phone.setOnline(true);
+
+  await expect(page.getByRole('button', { name: /^Quay House/ })).toBeVisible();
+});

@@ -9,6 +9,8 @@ const MAX_CAPTURE_COUNT = 6;
 function waitForImages(page) {
   return page.evaluate(async () => {
     await document.fonts.ready;
+    // A lazy image that is hidden or scrolled out of view would never decode.
+    for (const image of document.images) image.loading = 'eager';
     await Promise.allSettled([...document.images].map((image) => image.decode()));
   });
 }

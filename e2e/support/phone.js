@@ -27,6 +27,8 @@ export async function createPhone({ page, previewUrl, apiUrl }) {
       await context.route(bundleUrlPattern, async (route) =>
         route.fulfill({ response: await route.fetch() }),
       );
+      // Chromium treats a page served that way as public, and asks before it may call localhost.
+      await context.grantPermissions(['local-network-access']);
     }
     await context.setOffline(!isOnline);
   }

@@ -18,8 +18,8 @@ function introspectReleaseConfig(apiUrl) {
   return JSON.parse(output);
 }
 
-const { modResults, autolinkedModules } =
-  introspectReleaseConfig('https://api.example.com')._internal;
+const config = introspectReleaseConfig('https://api.example.com');
+const { modResults, autolinkedModules } = config._internal;
 const { infoPlist } = modResults.ios;
 const { manifest } = modResults.android.manifest;
 const applicationAttributes = manifest.application[0].$;
@@ -76,6 +76,10 @@ test("keeps databases and files out of Android's device transfer", () => {
 test('does not link the development client', () => {
   assert.ok(autolinkedModules.includes('expo-camera'));
   assert.ok(!autolinkedModules.includes('expo-dev-launcher'));
+});
+
+test('embeds the API URL of the environment', () => {
+  assert.equal(config.extra.apiUrl, 'https://api.example.com');
 });
 
 test('refuses to configure a release for an http API URL', () => {
