@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { createTestDevice } from '../../test/support/createTestDevice.js';
+import { suspendOperation } from '../../test/support/suspendOperation.js';
 import { discardDraft } from '../database/drafts.js';
 import { openDatabase } from '../database/openDatabase.js';
 import { deletePhoto, listPhotos, requeueUnprocessedPhotos } from '../database/photos.js';
@@ -44,19 +45,6 @@ const waitForPhoto = (expectedPhoto) =>
 function listRetainedPaths() {
   const obsoleteRows = device.sqlite.selectAll('SELECT path FROM obsolete_files');
   return device.disk.listPaths().filter((path) => !obsoleteRows.some((row) => row.path === path));
-}
-
-/** Makes calls of `service[operationName]` do their work, but not resolve before `resume()`. */
-function suspendOperation(service, operationName) {
-  const operation = service[operationName];
-  let resume;
-  const resumed = new Promise((resolve) => (resume = resolve));
-  const spy = jest.spyOn(service, operationName).mockImplementation(async (...parameters) => {
-    const result = await operation(...parameters);
-    await resumed;
-    return result;
-  });
-  return { spy, resume, waitForCall: () => waitFor(() => expect(spy).toHaveBeenCalled()) };
 }
 
 const suspendResize = () => suspendOperation(device.services.images, 'resizePhoto');

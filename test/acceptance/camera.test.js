@@ -1,11 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import {
-  findPhotoTile,
-  openAssignment,
-  openObservation,
-  renderObservationForm,
-  takePhoto,
-} from '../support/photoSteps.js';
+import { openAssignment, openSavedForm } from '../support/observationForm.js';
+import { findPhotoTile, renderObservationForm, takePhoto } from '../support/photoSteps.js';
 import { pressButton, typeText } from '../support/renderApp.js';
 
 const STORAGE_MESSAGE = 'Storage low; sync and free space.';
@@ -148,7 +143,7 @@ test('the flash setting is remembered after a restart', async () => {
 
   await app.restart();
   await openAssignment();
-  await openObservation();
+  await openSavedForm();
   await pressButton('Add photo');
 
   await screen.findByRole('switch', { name: 'Flash', checked: true });

@@ -1,11 +1,10 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { getPlanPoint, openPlan, renderPlan } from '../support/floorPlan.js';
+import { openAssignment, openSavedForm } from '../support/observationForm.js';
 import {
   findPhotoTile,
   getThumbnailFile,
-  openAssignment,
-  openObservation,
   renderObservationForm,
   returnToTabs,
   suspendResize,
@@ -78,7 +77,7 @@ describe('after the document directory moves', () => {
 
     await restartInMovedDirectory(app);
     await openAssignment();
-    await openObservation();
+    await openSavedForm();
 
     await findPhotoTile();
     expect(getThumbnailFile(app.device)).toBeDefined();
@@ -148,7 +147,7 @@ describe('a small photo whose pixels are stored sideways', () => {
   test('is laid out upright in its thumbnail', async () => {
     await takeSidewaysPhoto();
 
-    expect(screen.getByTestId('photo-thumbnail').props).toMatchObject({ width: 84, height: 126 });
+    expect(screen.getByTestId('photo-thumbnail').props).toMatchObject({ width: 80, height: 120 });
   });
 
   test('reaches the server with its upright size, not enlarged', async () => {

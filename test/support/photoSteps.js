@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { openAssignment, openSavedForm } from './observationForm.js';
 import { createTestServer, pressButton, renderSignedInApp, typeText } from './renderApp.js';
+import { suspendOperation } from './suspendOperation.js';
 
 /** A signed-in app on the detail screen of an assignment with one observation and its photos. */
 export async function renderAssignment({ photos = [], status = 'in_progress' } = {}) {
@@ -22,12 +24,9 @@ export async function renderAssignment({ photos = [], status = 'in_progress' } =
 /** Like `renderAssignment`, but on the form of the saved observation. */
 export async function renderObservationForm(options) {
   const app = await renderAssignment(options);
-  await openObservation();
+  await openSavedForm();
   return app;
 }
-
-export const openAssignment = () => pressButton(/^Harbour Point/);
-export const openObservation = () => pressButton(/^Observation 1,/);
 
 /** Goes from the form of an unchanged observation to the tabs. */
 export async function returnToTabs() {
@@ -60,16 +59,4 @@ export function getThumbnailFile(device) {
   return device.disk.findByUri(thumbnail.props.source[0].uri);
 }
 
-/** Keeps each resize from finishing until `resume()`. */
-export function suspendResize(device) {
-  const { images } = device.services;
-  const { resizePhoto } = images;
-  let resume;
-  const resumed = new Promise((resolve) => (resume = resolve));
-  const spy = jest.spyOn(images, 'resizePhoto').mockImplementation(async (...parameters) => {
-    const result = await resizePhoto(...parameters);
-    await resumed;
-    return result;
-  });
-  return { spy, resume };
-}
+export const suspendResize = (device) => suspendOperation(device.services.images, 'resizePhoto');

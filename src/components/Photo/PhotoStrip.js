@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { MAX_PHOTO_COUNT } from '../../domain/limits.js';
 import { getPhotoState } from '../../domain/photoState.js';
-import { retryPhotoProcessing, usePhotos } from '../../store/photos.js';
+import { usePhotos } from '../../store/photos.js';
 import { createStylesHook } from '../../styles/theme.js';
 import { RADII, SPACING } from '../../styles/tokens.js';
 import { Banner } from '../Banner.js';
@@ -13,6 +12,7 @@ import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 import { DeletePhotoSheet } from './DeletePhotoSheet.js';
 import { PHOTO_TILE_SIZE, PhotoTile } from './PhotoTile.js';
+import { useProcessingRetry } from './useProcessingRetry.js';
 
 function AddPhotoButton({ onPress }) {
   const styles = useStyles();
@@ -29,7 +29,7 @@ function AddPhotoButton({ onPress }) {
 /** The photos of an observation, or of the draft of a new one, in the order they were taken. */
 export function PhotoStrip({ assignmentId, observationId, number, isReadOnly }) {
   const styles = useStyles();
-  const dispatch = useDispatch();
+  const retryProcessing = useProcessingRetry();
   const navigation = useNavigation();
   const photos = usePhotos(observationId) ?? [];
   const [deletingPhotoId, setDeletingPhotoId] = useState(null);
@@ -88,7 +88,7 @@ export function PhotoStrip({ assignmentId, observationId, number, isReadOnly }) 
         <Banner
           icon="alert-circle"
           message={failedPhoto.syncError}
-          action={{ label: 'Try again', onPress: () => dispatch(retryPhotoProcessing()) }}
+          action={{ label: 'Try again', onPress: retryProcessing }}
           style={styles.notice}
         />
       )}

@@ -5,7 +5,7 @@ import { Icon } from '../Icon.js';
 import { Touchable } from '../Touchable.js';
 import { PhotoThumbnail } from './PhotoThumbnail.js';
 
-export const PHOTO_TILE_SIZE = 84;
+export const PHOTO_TILE_SIZE = 80;
 
 const STATE_LABELS = {
   processing: 'processing',

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PhotoThumbnail } from '../../components/Photo/PhotoThumbnail.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -10,7 +10,7 @@ const SHUTTER_SIZE = 80;
 const THUMBNAIL_SIZE = 52;
 
 /** The shutter, between the observation's latest photo and its photo count. */
-export function ShutterBar({ observationId, isReady, isSaving, onCapture }) {
+export function ShutterBar({ observationId, isEnabled, onCapture }) {
   const photos = usePhotos(observationId) ?? [];
   const latestPhoto = photos.at(-1);
   return (
@@ -20,14 +20,11 @@ export function ShutterBar({ observationId, isReady, isSaving, onCapture }) {
       </View>
       <Touchable
         label="Take photo"
-        disabled={!isReady || isSaving}
-        aria-busy={isSaving}
+        disabled={!isEnabled}
         onPress={onCapture}
-        style={[styles.shutterRing, !isReady && styles.dimmed]}
+        style={[styles.shutterRing, !isEnabled && styles.dimmed]}
       >
-        <View style={styles.shutterDisc}>
-          {isSaving && <ActivityIndicator color={FIXED_COLORS.black} aria-hidden />}
-        </View>
+        <View style={styles.shutterDisc} />
       </Touchable>
       <Text variant="bodyStrong" style={[styles.side, styles.count]}>
         {photos.length} of {MAX_PHOTO_COUNT}
@@ -57,7 +54,6 @@ const styles = StyleSheet.create({
   },
   shutterDisc: {
     flex: 1,
-    justifyContent: 'center',
     borderRadius: RADII.pill,
     backgroundColor: FIXED_COLORS.white,
   },

@@ -33,7 +33,7 @@ export function StorageNotice({ onCheckStorage, onDismiss }) {
     <PhotoNotice
       icon="server-outline"
       tone="warning"
-      title="Storage low; sync and free space."
+      title={'Storage low;\nsync and free space.'}
       message={hasFreedStorage ? resultMessage : INITIAL_MESSAGE}
       actions={[
         { label: 'Sync and free space', isBusy: isFreeing, onPress: handleFreeStorage },

@@ -62,7 +62,7 @@ export function Viewfinder({ observationId, flash }) {
             style={StyleSheet.absoluteFill}
           />
           {cameraStatus === 'starting' && <ProgressOverlay label="Starting camera…" />}
-          {captureStatus === 'saving' && <ProgressOverlay label="Saving photo…" />}
+          {captureStatus === 'saving' && <ProgressOverlay label="Hold still. Saving photo…" />}
           {captureStatus === 'failed' && (
             <Banner
               icon="alert-circle"
@@ -75,8 +75,7 @@ export function Viewfinder({ observationId, flash }) {
       </View>
       <ShutterBar
         observationId={observationId}
-        isReady={cameraStatus === 'ready'}
-        isSaving={captureStatus === 'saving'}
+        isEnabled={cameraStatus === 'ready' && captureStatus !== 'saving'}
         onCapture={() => capturePhoto(cameraRef.current)}
       />
     </>

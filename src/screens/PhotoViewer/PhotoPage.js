@@ -7,11 +7,12 @@ import { useDrawingEditor } from '../../components/Drawing/useDrawingEditor.js';
 import { IconButton } from '../../components/IconButton.js';
 import { DeletePhotoSheet } from '../../components/Photo/DeletePhotoSheet.js';
 import { PhotoHeader } from '../../components/Photo/PhotoHeader.js';
+import { useProcessingRetry } from '../../components/Photo/useProcessingRetry.js';
 import { useViewport } from '../../components/Viewport/useViewport.js';
 import { formatDateTime } from '../../domain/dates.js';
 import { useCommand } from '../../hooks/useCommand.js';
 import { useNowMs } from '../../hooks/useNowMs.js';
-import { retryPhotoProcessing, updatePhotoDrawing } from '../../store/photos.js';
+import { updatePhotoDrawing } from '../../store/photos.js';
 import { PhotoContent } from './PhotoContent.js';
 import { usePhotoAvailability } from './usePhotoAvailability.js';
 import { ViewerToolbar } from './ViewerToolbar.js';
@@ -30,7 +31,7 @@ export function PhotoPage({ photo, title, isReadOnly, onPrevious, onNext }) {
     updatePhotoDrawing,
     'The markup was not saved. Try again.',
   );
-  const [runRetry] = useCommand(retryPhotoProcessing, 'That did not work. Try again.');
+  const retryProcessing = useProcessingRetry();
   const isDrawing = mode === 'drawing';
   const resumeViewing = () => setMode('viewing');
 
@@ -47,7 +48,7 @@ export function PhotoPage({ photo, title, isReadOnly, onPrevious, onNext }) {
   function getMainAction() {
     const retryAction = { label: 'Try again', icon: 'refresh' };
     if (availability === 'downloadFailed') return { ...retryAction, onPress: retryDownload };
-    if (availability === 'processingFailed') return { ...retryAction, onPress: () => runRetry() };
+    if (availability === 'processingFailed') return { ...retryAction, onPress: retryProcessing };
     if (availability === 'processing') return { label: 'Preparing…', isBusy: true };
     if (isReadOnly) return null;
     return {

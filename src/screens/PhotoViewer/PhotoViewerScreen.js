@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { BlackScreen } from '../../components/Photo/BlackScreen.js';
 import { isReadOnly } from '../../domain/assignmentStatus.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useAssignment } from '../../store/assignments.js';
 import { usePhotos } from '../../store/photos.js';
 import { PhotoPage } from './PhotoPage.js';
@@ -13,6 +14,9 @@ function PhotoPager({ photos, initialPhotoId, isReadOnly }) {
   const photo = photos[index];
   if (photo.id !== selection.id || index !== selection.index) setSelection({ id: photo.id, index });
 
+  const title = `Photo ${index + 1} of ${photos.length}`;
+  useAnnouncement(title);
+
   function createSelectHandler(nextIndex) {
     const nextPhoto = photos[nextIndex];
     return nextPhoto && (() => setSelection({ id: nextPhoto.id, index: nextIndex }));
@@ -23,7 +27,7 @@ function PhotoPager({ photos, initialPhotoId, isReadOnly }) {
       // A viewport serves one image size, and processing changes the size.
       key={`${photo.id} ${photo.widthPx}×${photo.heightPx}`}
       photo={photo}
-      title={`Photo ${index + 1} of ${photos.length}`}
+      title={title}
       isReadOnly={isReadOnly}
       onPrevious={createSelectHandler(index - 1)}
       onNext={createSelectHandler(index + 1)}
@@ -35,11 +39,11 @@ export function PhotoViewerScreen({ navigation, route }) {
   const { assignmentId, observationId, photoId } = route.params;
   const assignment = useAssignment(assignmentId);
   const photos = usePhotos(observationId);
-  const isEmpty = photos?.length === 0;
+  const isGone = assignment === null || photos?.length === 0;
 
   useEffect(() => {
-    if (isEmpty && navigation.isFocused()) navigation.goBack();
-  }, [isEmpty, navigation]);
+    if (isGone && navigation.isFocused()) navigation.goBack();
+  }, [isGone, navigation]);
 
   return (
     <BlackScreen>
