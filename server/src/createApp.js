@@ -6,7 +6,12 @@ import { ApiError } from './errors.js';
 import { createLogger } from './logger.js';
 import { handleErrors } from './middleware/handleErrors.js';
 import { logRequests } from './middleware/logRequests.js';
-import { disableCaching, requireTls, setSecurityHeaders } from './middleware/transportSecurity.js';
+import {
+  disableCaching,
+  requireTls,
+  setPageSecurityHeaders,
+  setSecurityHeaders,
+} from './middleware/transportSecurity.js';
 import { createApiRouter } from './routes/api.js';
 import { createSignInAssetsRouter, createSignInRouter } from './routes/signIn.js';
 
@@ -40,10 +45,11 @@ export function createApp({
 }) {
   const dependencies = { pool, mediaStore, logger };
   const redirectUris = [APP_REDIRECT_URI, ...extraRedirectUris];
-  const app = express().set('trust proxy', trustProxy).disable('etag');
+  const app = express().set('trust proxy', trustProxy).disable('etag').disable('x-powered-by');
 
   app.use(logRequests(logger));
-  app.use(setSecurityHeaders({ redirectUris, allowPlainHttp }));
+  app.use(setSecurityHeaders({ allowPlainHttp }));
+  app.use(['/auth/sign-in', '/auth/assets'], setPageSecurityHeaders(redirectUris));
   if (!allowPlainHttp) app.use(requireTls);
   if (corsOrigins.length > 0) app.use(cors({ origin: corsOrigins, maxAge: 3600 }));
   app.use(compression(COMPRESSION_OPTIONS));

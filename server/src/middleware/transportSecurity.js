@@ -12,7 +12,20 @@ function toCspSource(uri) {
   return origin === 'null' ? protocol : origin;
 }
 
-export function setSecurityHeaders({ redirectUris, allowPlainHttp }) {
+/** For every response. Helmet's other headers concern pages, and would add 300 bytes to a sync. */
+export function setSecurityHeaders({ allowPlainHttp }) {
+  return [
+    helmet.contentSecurityPolicy({
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    }),
+    helmet.xContentTypeOptions(),
+    ...(allowPlainHttp ? [] : [helmet.strictTransportSecurity()]),
+  ];
+}
+
+/** For the sign-in page and its assets, in addition to `setSecurityHeaders`. */
+export function setPageSecurityHeaders(redirectUris) {
   return helmet({
     contentSecurityPolicy: {
       useDefaults: false,
@@ -29,7 +42,7 @@ export function setSecurityHeaders({ redirectUris, allowPlainHttp }) {
     },
     // The header would disconnect a sign-in popup from the page that opened it.
     crossOriginOpenerPolicy: false,
-    strictTransportSecurity: !allowPlainHttp,
+    strictTransportSecurity: false,
   });
 }
 
