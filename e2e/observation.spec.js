@@ -26,8 +26,8 @@ test('restores the pin and the text of a draft after a restart, without pushing 
   await openAssignment(page);
   await openPinnedForm(page, touch);
   await getTitleInput(page).fill(TITLE);
-  // The assignment screen below the form lists the draft once it is stored.
-  await expect(page.locator(`[aria-label^="${TITLE}"]`)).toBeAttached();
+  // The screens below the form list the draft once it is stored.
+  await expect(page.locator(`[aria-label^="${TITLE}"]`).first()).toBeAttached();
 
   await phone.restart();
   await getButton(page, new RegExp(`^${TITLE}`)).tap();

@@ -7,7 +7,7 @@ import { Text } from '../Text.js';
 export function ReadOnlyAnswer({ label, text }) {
   const styles = useStyles();
   return (
-    <View accessible style={styles.answer}>
+    <View accessible tabIndex={0} style={styles.answer}>
       <Text variant="label">{label}</Text>
       <Text color={text === null ? 'textSecondary' : 'text'}>{text ?? 'Not filled in'}</Text>
     </View>
