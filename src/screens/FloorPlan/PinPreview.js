@@ -83,6 +83,6 @@ export function PinPreview({ pin, isReadOnly, onOpen, onAddSimilar, onClose, ...
 const styles = StyleSheet.create({
   details: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  content: { flexDirection: 'row', gap: SPACING.sm },
+  content: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   note: { flex: 1 },
 });
