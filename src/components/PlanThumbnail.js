@@ -45,9 +45,9 @@ export function PlanThumbnail({
           alt=""
           style={imageSize}
         />
-        {pins.map(({ id, pinX, pinY, severity }) => (
+        {pins.map(({ pinX, pinY, severity }, index) => (
           <View
-            key={id}
+            key={index}
             style={[
               styles.dot,
               {

@@ -7,6 +7,14 @@ const SYNC_COLUMNS = `
   attempt_count INTEGER NOT NULL DEFAULT 0,
   next_attempt_at TEXT`;
 
+/** A trigger statement that adds `delta` times the observation `row`, NEW or OLD, to its counts. */
+const adjustObservationCounts = (row, delta) => `
+  INSERT INTO observation_counts
+  SELECT ${row}.assignment_id, ${delta}, iif(${row}.severity = 'high', ${delta}, 0)
+  WHERE ${row}.deleted_at IS NULL
+  ON CONFLICT DO UPDATE SET total_count = total_count + excluded.total_count,
+    high_count = high_count + excluded.high_count;`;
+
 const INITIAL_SCHEMA = `
 -- At most one row: the user whose data this database holds.
 CREATE TABLE data_owner (
@@ -84,12 +92,33 @@ CREATE TABLE observations (
   deleted_at TEXT,
   ${SYNC_COLUMNS}
 );
-CREATE INDEX observations_by_assignment ON observations (assignment_id, deleted_at, severity);
+CREATE INDEX observations_by_assignment ON observations (assignment_id, floor_plan_id, number);
 CREATE INDEX unsynced_observations ON observations (assignment_id) WHERE sync_state <> 'synced';
 
 CREATE TRIGGER reserve_deleted_number AFTER DELETE ON observations BEGIN
   UPDATE assignments SET max_deleted_number = max(max_deleted_number, OLD.number)
   WHERE id = OLD.assignment_id;
+END;
+
+-- Maintained by triggers, so that the assignment list does not read every observation.
+CREATE TABLE observation_counts (
+  assignment_id TEXT PRIMARY KEY,
+  total_count INTEGER NOT NULL,
+  high_count INTEGER NOT NULL
+) WITHOUT ROWID;
+
+CREATE TRIGGER count_inserted_observation AFTER INSERT ON observations BEGIN
+  ${adjustObservationCounts('NEW', 1)}
+END;
+
+CREATE TRIGGER count_updated_observation
+AFTER UPDATE OF assignment_id, severity, deleted_at ON observations BEGIN
+  ${adjustObservationCounts('OLD', -1)}
+  ${adjustObservationCounts('NEW', 1)}
+END;
+
+CREATE TRIGGER count_deleted_observation AFTER DELETE ON observations BEGIN
+  ${adjustObservationCounts('OLD', -1)}
 END;
 
 -- observation_id names an observation, or the draft of one that has not been saved yet.

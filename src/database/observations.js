@@ -38,17 +38,6 @@ export function listObservationSummaries(database, assignmentId) {
   );
 }
 
-/** The newest pins of a plan, for a thumbnail. */
-export function listRecentPins(database, { assignmentId, floorPlanId, limit }) {
-  return database.selectAll(
-    `SELECT id, severity, pin_x, pin_y FROM observations
-     WHERE assignment_id = $assignmentId AND floor_plan_id = $floorPlanId AND pin_x IS NOT NULL
-       AND deleted_at IS NULL
-     ORDER BY number DESC LIMIT $limit`,
-    { assignmentId, floorPlanId, limit },
-  );
-}
-
 /** Distinct titles: those of the assignment first, then the newest of other assignments. */
 export async function listRecentTitles(database, assignmentId) {
   const rows = await database.selectAll(

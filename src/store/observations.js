@@ -16,13 +16,6 @@ export const useObservationSummaries = createQueryHook(
   observations.listObservationSummaries,
 );
 
-/** Takes `{ assignmentId, floorPlanId, limit }`. */
-export const useRecentPins = createQueryHook(
-  'recentPins',
-  ['observations'],
-  observations.listRecentPins,
-);
-
 /** Takes `{ assignmentId, observationId }`. */
 export const useDisplayedNumber = createQueryHook(
   'displayedNumber',

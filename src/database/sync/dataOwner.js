@@ -59,7 +59,12 @@ export function requeueAllRecords(database, databaseEpoch) {
 
 export async function deleteAllRows(database) {
   await database.write(USER_DATA_TABLES, async (transaction) => {
-    for (const table of [...USER_DATA_TABLES, 'obsolete_files', 'data_owner']) {
+    for (const table of [
+      ...USER_DATA_TABLES,
+      'observation_counts',
+      'obsolete_files',
+      'data_owner',
+    ]) {
       await transaction.execute(`DELETE FROM ${table}`);
     }
   });

@@ -9,22 +9,15 @@ import { PlanThumbnail } from '../../components/PlanThumbnail.js';
 import { Text } from '../../components/Text.js';
 import { describeDueDate } from '../../domain/dates.js';
 import { formatCount } from '../../domain/text.js';
-import { useRecentPins } from '../../store/observations.js';
 import { createStylesHook } from '../../styles/theme.js';
 import { RADII, SPACING } from '../../styles/tokens.js';
 import { getAssignmentBadges } from './getAssignmentBadges.js';
 
 const COVER_SIZE = 64;
-const MAX_COVER_PIN_COUNT = 8;
 
 function Cover({ assignment }) {
   const styles = useStyles();
-  const { id, coverPlanId, coverThumbnailPath, coverWidthPx, coverHeightPx } = assignment;
-  const pins = useRecentPins({
-    assignmentId: id,
-    floorPlanId: coverPlanId,
-    limit: MAX_COVER_PIN_COUNT,
-  });
+  const { coverPlanId, coverThumbnailPath, coverWidthPx, coverHeightPx } = assignment;
   return (
     <PlanThumbnail
       floorPlan={{
@@ -32,7 +25,7 @@ function Cover({ assignment }) {
         widthPx: coverWidthPx,
         heightPx: coverHeightPx,
       }}
-      pins={pins}
+      pins={JSON.parse(assignment.serializedCoverPins)}
       width={COVER_SIZE}
       height={COVER_SIZE}
       fit="cover"
