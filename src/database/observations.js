@@ -127,6 +127,8 @@ export function updateObservation(database, { id, content, nowMs }) {
       {
         ...(await dropMissingPlan(transaction, content)),
         id,
+        // Office tools can store values under keys that the template, and so the form, lacks.
+        values: { ...observation.values, ...content.values },
         updatedAt: getNextTimestamp(observation.updatedAt, nowMs),
       },
     );

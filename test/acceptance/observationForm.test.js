@@ -242,3 +242,13 @@ describe('changes by the office', () => {
     expect(screen.getByText('Loose handrail')).toBeOnTheScreen();
   });
 });
+
+test('an edit keeps a value whose key is not in the template', async () => {
+  const app = await renderAssignment({ observations: [{ values: { workOrder: 'WO-17' } }] });
+  await openSavedForm();
+  await typeText(TITLE_LABEL, 'Edited');
+
+  expect(await saveAndSync(app)).toMatchObject([
+    { title: 'Edited', values: { workOrder: 'WO-17' } },
+  ]);
+});
