@@ -1,4 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { projectPoint } from '../../src/domain/geometry.js';
 import { createJpegBytes } from '../support/imageFixtures.js';
 import { findPhotoTile, renderObservationForm, takePhoto } from '../support/photoSteps.js';
@@ -130,6 +132,18 @@ describe('markup', () => {
     for (const name of ['Edit markup', 'Undo', 'Save']) await pressButton(name);
 
     await waitFor(() => expect(app.office.listPhotos()).toMatchObject([{ drawing: null }]));
+  });
+
+  test('turns the back swipe off until it ends', async () => {
+    const isSwipeEnabled = () =>
+      screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.gestureEnabled;
+    await renderViewer();
+
+    await pressButton('Mark up');
+    expect(isSwipeEnabled()).toBe(false);
+
+    await pressButton('Cancel');
+    expect(isSwipeEnabled()).toBe(Platform.OS === 'ios');
   });
 
   test('is discarded only after a question', async () => {

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/tokens.js';
 import { Button } from '../Button.js';
@@ -8,7 +8,7 @@ import { Text } from '../Text.js';
 
 /**
  * Cancel, a title and Save for a drawing editor. While it is mounted, Android's back button acts as
- * Cancel; the screen turns the back swipe off. `onCancel` runs once unsaved strokes may be discarded.
+ * Cancel, and iOS's back swipe is off. `onCancel` runs once unsaved strokes may be discarded.
  */
 export function DrawingHeader({ title, editor, isSaving = false, onCancel, onSave, style }) {
   const navigation = useNavigation();
@@ -19,6 +19,12 @@ export function DrawingHeader({ title, editor, isSaving = false, onCancel, onSav
     if (action.type === 'GO_BACK') requestCancel();
     else navigation.dispatch(action);
   });
+
+  // A stroke that starts at the left edge would otherwise close the screen.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
 
   return (
     <View style={[styles.header, style]}>

@@ -8,7 +8,6 @@ import { IconButton } from '../../components/IconButton.js';
 import { containsPoint, normalizePoint } from '../../domain/geometry.js';
 import { createStylesHook, useIsDark } from '../../styles/theme.js';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/tokens.js';
-import { useBackSwipeLock } from './useBackSwipeLock.js';
 
 const DIMMED_DRAWING_OPACITY = 0.3;
 
@@ -40,8 +39,6 @@ export function PlanCanvas({
     const frame = viewport.getFrame();
     if (containsPoint(frame, screenPoint)) onLongPress(normalizePoint(screenPoint, frame));
   }
-
-  useBackSwipeLock(isDrawing);
 
   return (
     <View style={[styles.canvas, isDark && styles.darkCanvas]}>
