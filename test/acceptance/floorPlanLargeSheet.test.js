@@ -19,6 +19,7 @@ const TILE_LAYOUT = {
 };
 const MAX_BITMAP_BYTE_COUNT = 70e6;
 const BYTES_PER_PIXEL = 4;
+const MIN_ANDROID_DETERMINANT = 1e-5;
 const ZOOM = 25;
 const DIAGONAL = {
   kind: 'line',
@@ -39,10 +40,10 @@ function createLargePlanFields(office) {
 
 const queryTiles = () => screen.queryAllByTestId('plan-tile', INCLUDING_HIDDEN);
 
-async function renderZoomedPlan() {
+async function renderZoomedPlan(zoom = ZOOM) {
   const app = await renderPlan({ planFields: createLargePlanFields, pins: [PIN] });
   await app.goOffline();
-  await pinchViewport(ZOOM);
+  await pinchViewport(zoom);
   await waitFor(() => expect(queryTiles()).not.toHaveLength(0));
   return app;
 }
@@ -93,4 +94,19 @@ test('lays out no view whose bitmap would exceed 70 MB on a zoomed large plan', 
     .filter(Number.isFinite);
 
   expect(Math.max(...byteCounts)).toBeLessThan(MAX_BITMAP_BYTE_COUNT);
+});
+
+test('uses no transform that Android treats as singular at full zoom', async () => {
+  await renderZoomedPlan(50);
+  await screen.findByTestId('drawing-path', INCLUDING_HIDDEN);
+  const applyStep = (determinant, { scale = 1, scaleX = 1, scaleY = 1 }) =>
+    determinant * scale ** 3 * scaleX * scaleY;
+
+  const determinants = screen
+    .getByTestId('viewport')
+    .findAll((node) => typeof node.type === 'string')
+    .map((node) => StyleSheet.flatten(node.props.style)?.transform ?? [])
+    .map((transform) => transform.reduce(applyStep, 1));
+
+  expect(Math.min(...determinants)).toBeGreaterThan(MIN_ANDROID_DETERMINANT);
 });

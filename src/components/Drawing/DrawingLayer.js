@@ -35,8 +35,10 @@ export const DrawingLayer = memo(function DrawingLayer({ shapes, opacity = 1 }) 
 
   const [width, height] = [Math.ceil(rect.width), Math.ceil(rect.height)];
   const localFrame = { ...frame, x: frame.x - rect.x, y: frame.y - rect.y };
+  // Android discards a matrix whose determinant is below 1e-5, and `scale` also scales the z axis.
   const inverseTransform = [
-    { scale: 1 / transform.zoom },
+    { scaleX: 1 / transform.zoom },
+    { scaleY: 1 / transform.zoom },
     { translateX: -localFrame.x },
     { translateY: -localFrame.y },
   ];
