@@ -10,10 +10,11 @@ const isPullPage = (body) => typeof body?.pulledAt === 'string' && Array.isArray
 const isDeletionRequest = (body) => typeof body?.requestedAt === 'string';
 const hasResults = (body) => Array.isArray(body?.results);
 
-function createTransportError(cause) {
+function createTransportError(cause, elapsedMs) {
   if (isCancel(cause)) return new ApiError('aborted', cause.message, { cause });
-  const kind = cause.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable';
-  return new ApiError(kind, cause.message, { cause });
+  // React Native on Android reports an expired timeout as a plain network error.
+  const isTimeout = cause.code === AxiosError.ETIMEDOUT || elapsedMs >= REQUEST_TIMEOUT_MS;
+  return new ApiError(isTimeout ? 'timeout' : 'unreachable', cause.message, { cause });
 }
 
 export const getAuthorizationHeader = (token) => ({ Authorization: `Bearer ${token}` });
@@ -32,8 +33,9 @@ export function createApiClient({ services, token, signal }) {
 
   /** Success is recognised by the body, because a Wi-Fi login page also answers 200. */
   async function sendRequest(config, isExpectedBody) {
+    const startMs = Date.now();
     const response = await httpClient.request(config).catch((cause) => {
-      throw createTransportError(cause);
+      throw createTransportError(cause, Date.now() - startMs);
     });
     if (isExpectedBody(response.data, response.status)) return response.data;
     throw createResponseError(response.status, response.data);
