@@ -22,6 +22,8 @@ async function migrateSchema(sqlite) {
  * use its `transaction` parameter: calling the database from inside it would deadlock.
  */
 export async function openDatabase(sqlite) {
+  // When Android recreates the activity, the previous runtime may still be finishing a write.
+  await sqlite.execAsync('PRAGMA busy_timeout = 5000');
   await sqlite.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   await migrateSchema(sqlite);
 

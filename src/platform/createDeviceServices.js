@@ -19,7 +19,9 @@ export function createDeviceServices(apiUrl) {
     appVersion: Constants.expoConfig.version,
     getNowMs: () => Date.now(),
     createUuid: randomUUID,
-    openSqlite: () => openDatabaseAsync('floornote.db'),
+    // A restarted runtime must not share the cached connection: Android frees it as soon as the
+    // previous runtime's handle is garbage-collected.
+    openSqlite: () => openDatabaseAsync('floornote.db', { useNewConnection: true }),
     keyValueStore: AsyncStorage,
     secureStore,
     network: createNetwork(),

@@ -1,3 +1,4 @@
+import { openDatabaseAsync } from 'expo-sqlite';
 import { createTestDevice } from '../../test/support/createTestDevice.js';
 import { createDeviceServices } from './createDeviceServices.js';
 
@@ -8,6 +9,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 /** Returns paths such as `files.upload`. */
 function listFunctionPaths(object, prefix = '') {
@@ -29,4 +31,10 @@ test('provides every function that the test device provides', () => {
 
 test("reports the app configuration's version", () => {
   expect(createDeviceServices('https://api.example.com').appVersion).toBe('1.2.3');
+});
+
+test('gives each runtime a SQLite connection of its own', () => {
+  createDeviceServices('https://api.example.com').openSqlite();
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith('floornote.db', { useNewConnection: true });
 });
