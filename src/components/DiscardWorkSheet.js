@@ -4,7 +4,8 @@ import { ConfirmationSheet } from './ConfirmationSheet.js';
 
 /**
  * The two confirmations before a wipe that loses `unsyncedWork` (R9). The first has `title`, `message`
- * and `safeAction`; the second names what is lost and calls `onDiscard`.
+ * and `safeAction`; the second names what is lost and calls `onDiscard`. `noWorkStep` holds
+ * the ConfirmationSheet props to show instead while there is nothing to lose.
  */
 export function DiscardWorkSheet({
   unsyncedWork,
@@ -13,11 +14,15 @@ export function DiscardWorkSheet({
   safeAction,
   continueLabel,
   discardLabel,
+  noWorkStep,
   isDiscarding,
   onDiscard,
   onCancel,
 }) {
   const [isFinalStep, setIsFinalStep] = useState(false);
+  const work = describeUnsyncedWork(unsyncedWork);
+  if (!work && noWorkStep) return <ConfirmationSheet {...noWorkStep} onCancel={onCancel} />;
+
   const discardAction = {
     variant: 'danger',
     label: discardLabel,
@@ -36,7 +41,7 @@ export function DiscardWorkSheet({
         icon: 'trash',
         tone: 'danger',
         title: 'Delete this work for good?',
-        message: `The office will never receive ${describeUnsyncedWork(unsyncedWork)}. This cannot be undone.`,
+        message: `The office will never receive ${work}. This cannot be undone.`,
         actions: [discardAction, { label: 'Keep the work', onPress: onCancel }],
       }
     : { icon: 'warning', title, message, actions: [safeAction, continueAction].filter(Boolean) };

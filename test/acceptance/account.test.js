@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { EDITED_TITLE, listLocalTitles, renderOfflineEdit } from '../support/offlineEdit.js';
 import { openTab, pressButton, renderSignedInApp } from '../support/renderApp.js';
 
@@ -57,6 +58,17 @@ test('the second confirmation wipes rows, files and the token', async () => {
   expect(listLocalTitles(app)).toEqual([]);
   expect(app.device.disk.listPaths('plans')).toEqual([]);
   expect(app.device.secureItems.size).toBe(0);
+});
+
+// iOS does not present a modal while the previous one is being dismissed.
+test('the sign-out sheet keeps its modal when the pending work syncs', async () => {
+  const app = await openSignOutWarning();
+  const modal = screen.UNSAFE_getByType(Modal).instance;
+
+  await app.goOnline();
+
+  await screen.findByText('Sign out?');
+  expect(screen.UNSAFE_getByType(Modal).instance === modal).toBe(true);
 });
 
 test('Sync first leads to the Sync screen', async () => {

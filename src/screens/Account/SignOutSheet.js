@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet.js';
 import { DiscardWorkSheet } from '../../components/DiscardWorkSheet.js';
 import { describeUnsyncedWork, getPendingCount } from '../../domain/unsyncedWork.js';
 import { useCommand } from '../../hooks/useCommand.js';
@@ -26,19 +25,16 @@ export function SignOutSheet({ unsyncedWork, onClose }) {
     startSync();
   }
 
-  if (!work) {
-    const label = isErased ? 'Clear this phone' : 'Sign out';
-    return (
-      <ConfirmationSheet
-        icon="log-out-outline"
-        tone="primary"
-        title={`${label}?`}
-        message="Nothing is waiting to sync. Assignments, plans and photos are removed from this phone."
-        actions={[{ variant: 'danger', label, isBusy: isSigningOut, onPress: () => runSignOut() }]}
-        onCancel={onClose}
-      />
-    );
-  }
+  // A sync can empty or fill `unsyncedWork` while the sheet is open, so one sheet shows both cases.
+  const label = isErased ? 'Clear this phone' : 'Sign out';
+  const noWorkStep = {
+    icon: 'log-out-outline',
+    tone: 'primary',
+    title: `${label}?`,
+    message:
+      'Nothing is waiting to sync. Assignments, plans and photos are removed from this phone.',
+    actions: [{ variant: 'danger', label, isBusy: isSigningOut, onPress: () => runSignOut() }],
+  };
 
   const safeLabel = pendingCount > 0 ? 'Sync first' : 'Review drafts';
   return (
@@ -49,6 +45,7 @@ export function SignOutSheet({ unsyncedWork, onClose }) {
       safeAction={!isErased && { label: safeLabel, onPress: showUnsyncedWork }}
       continueLabel="Sign out anyway"
       discardLabel="Delete and sign out"
+      noWorkStep={noWorkStep}
       isDiscarding={isSigningOut}
       onDiscard={() => runSignOut()}
       onCancel={onClose}
