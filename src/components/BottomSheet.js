@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -23,7 +23,8 @@ const DISMISS_OFFSET_PX = 80;
 const TIMING = { duration: MOTION_DURATION_MS };
 
 /**
- * A modal sheet, open while mounted. Content that can overflow brings its own ScrollView or list.
+ * A modal sheet, open while mounted. Its content brings a control that closes it, and a ScrollView
+ * or list if it can overflow.
  * iOS cannot present one modal while another closes: change a sheet's content instead of the sheet.
  */
 export function BottomSheet({ label, onClose, children }) {
@@ -32,6 +33,11 @@ export function BottomSheet({ label, onClose, children }) {
   const isMotionReduced = useReducedMotion();
   const offset = useSharedValue(INITIAL_OFFSET_PX);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  // An open keyboard would cover the sheet.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   useEffect(() => {
     offset.set(withTiming(0, TIMING));
@@ -54,9 +60,11 @@ export function BottomSheet({ label, onClose, children }) {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={[styles.overlay, { paddingTop: top + SPACING.xl }]}>
+        {/* Hidden from VoiceOver, which would activate it with a tap on whatever covers its centre. */}
         <Pressable
-          role="button"
-          aria-label="Close"
+          accessible={false}
+          importantForAccessibility="no"
+          tabIndex={-1}
           onPress={() => onClose()}
           style={StyleSheet.absoluteFill}
         />

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '../components/Icon.js';
 import { Text } from '../components/Text.js';
 import { Touchable } from '../components/Touchable.js';
@@ -9,6 +9,8 @@ import { CONTENT_COLUMN, RADII, SEVERITY_COLORS, SPACING } from '../styles/token
 
 const TAB_ICONS = { Assignments: 'clipboard', Sync: 'sync', Account: 'person-circle' };
 const MAX_BADGE_COUNT = 99;
+// iOS has no trait for `tab`, so VoiceOver would read the label as plain text.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Counts pending records, and notifications so that they are seen once nothing is pending. */
 function useSyncBadgeCount() {
@@ -22,7 +24,7 @@ function Tab({ name, isSelected, badgeCount, onPress }) {
   const color = isSelected ? 'primaryText' : 'textSecondary';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={badgeCount > 0 ? `${name}, ${badgeCount} waiting` : name}
       aria-selected={isSelected}
       onPress={onPress}

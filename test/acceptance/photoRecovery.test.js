@@ -1,5 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { TAB_ROLE } from '../../src/navigation/TabBar.js';
 import { getPlanPoint, openPlan, renderPlan } from '../support/floorPlan.js';
 import { openAssignment, openSavedForm } from '../support/observationForm.js';
 import {
@@ -53,7 +54,7 @@ describe('after a kill before Save', () => {
 
   test('nothing is pushed', async () => {
     const app = await restartWithDraft();
-    await screen.findByRole('tab', { name: 'Assignments' });
+    await screen.findByRole(TAB_ROLE, { name: 'Assignments' });
     await waitFor(() => expect(app.device.disk.listPaths('photos')).toHaveLength(1));
 
     await app.syncNow();

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { TAB_ROLE } from '../../src/navigation/TabBar.js';
 import {
   openNewForm,
   renderAssignment,
@@ -52,7 +53,7 @@ test('acceptance check 10: a server deletion removes an observation that was edi
 test('counts a pending observation on the screen and on the tab', async () => {
   await renderOfflineEdit();
 
-  await pressButton('Sync, 1 waiting', 'tab');
+  await pressButton('Sync, 1 waiting', TAB_ROLE);
 
   expect(await screen.findByLabelText('1 pending observation')).toBeOnTheScreen();
 });

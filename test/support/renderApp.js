@@ -3,6 +3,7 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { Provider as StoreProvider } from 'react-redux';
 import { createFakeServer } from '../../dev/fakeServer/createFakeServer.js';
 import { App } from '../../src/App.js';
+import { TAB_ROLE } from '../../src/navigation/TabBar.js';
 import { selectSync, syncNow } from '../../src/store/sync.js';
 import { createTestDevice } from './createTestDevice.js';
 import { camera, resetCamera } from './mocks/expoCamera.js';
@@ -46,7 +47,7 @@ export async function pressButton(name, role = 'button') {
   await flushTasks();
 }
 
-export const openTab = (name) => pressButton(new RegExp(`^${name}`), 'tab');
+export const openTab = (name) => pressButton(new RegExp(`^${name}(,|$)`), TAB_ROLE);
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -92,7 +93,7 @@ export async function renderApp({
     /** Resolves on the Assignments tab, after the first sync and its downloads. */
     async signIn() {
       await pressButton('Sign in');
-      await screen.findByRole('tab', { name: 'Assignments' });
+      await screen.findByRole(TAB_ROLE, { name: 'Assignments' });
       await waitUntilIdle();
     },
 
