@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../styles/tokens.js';
 import { IconTile } from './IconTile.js';
 import { Text } from './Text.js';
@@ -21,7 +21,17 @@ export function EmptyState({ icon, tone, title, message, children }) {
   );
 }
 
+/** For a parent that does not scroll: a large font scale makes the content taller than the screen. */
+export function ScrollingEmptyState(props) {
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
+      <EmptyState {...props} />
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   container: {
     flexGrow: 1,
     alignItems: 'center',

@@ -9,7 +9,7 @@ import { SPACING } from '../styles/tokens.js';
 export function DatePickerSheet({ label, onDone, onCancel, children }) {
   return (
     <BottomSheet label={label} onClose={onCancel}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
         <Text variant="rowTitle" role="heading">
           {label}
         </Text>
@@ -24,5 +24,7 @@ export function DatePickerSheet({ label, onDone, onCancel, children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg },
+  // The iOS calendar has a fixed width, and needs the sheet's margins on a 320 pt screen.
+  scrollView: { marginHorizontal: -SPACING.lg },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
 });

@@ -1,6 +1,6 @@
 import { Badge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
-import { EmptyState } from '../../components/EmptyState.js';
+import { ScrollingEmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { StackHeader } from '../../components/StackHeader.js';
 import { STATUS_LABELS } from '../../domain/assignmentStatus.js';
@@ -24,14 +24,14 @@ export function AssignmentDetailScreen({ route, navigation }) {
         trailing={status && <Badge tone={STATUS_TONES[status]} label={STATUS_LABELS[status]} />}
       />
       {assignment === null && (
-        <EmptyState
+        <ScrollingEmptyState
           icon="clipboard-outline"
           tone="neutral"
           title="No longer on your list"
           message="The office has removed this assignment or given it to someone else."
         >
           <Button variant="secondary" label="Go back" onPress={() => navigation.goBack()} />
-        </EmptyState>
+        </ScrollingEmptyState>
       )}
       {assignment && floorPlans && observations && (
         <>

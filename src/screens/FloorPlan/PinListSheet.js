@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useWindowDimensions, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet.js';
-import { EmptyState } from '../../components/EmptyState.js';
+import { ScrollingEmptyState } from '../../components/EmptyState.js';
 import { Icon } from '../../components/Icon.js';
 import { IconTile } from '../../components/IconTile.js';
 import { ObservationRow } from '../../components/ObservationRow.js';
@@ -57,7 +57,7 @@ export function PinListSheet({ title, pins, emptyMessage, onSelect, onClose }) {
     <BottomSheet label={title} onClose={onClose}>
       <SheetTitle title={title} closeLabel="Close list" onClose={onClose} />
       {pins.length === 0 ? (
-        <EmptyState icon="location-outline" title="No pins yet" message={emptyMessage} />
+        <ScrollingEmptyState icon="location-outline" title="No pins yet" message={emptyMessage} />
       ) : (
         <View style={{ height: listHeight }}>
           <FlashList

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
-import { EmptyState } from '../../components/EmptyState.js';
+import { ScrollingEmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { StackHeader } from '../../components/StackHeader.js';
 import { useAssignment, useFloorPlans } from '../../store/assignments.js';
@@ -25,9 +25,9 @@ function RemovalNotice({ notice }) {
   return (
     <>
       <StackHeader />
-      <EmptyState tone="neutral" {...notice}>
+      <ScrollingEmptyState tone="neutral" {...notice}>
         <Button variant="secondary" label="Go back" onPress={() => navigation.goBack()} />
-      </EmptyState>
+      </ScrollingEmptyState>
     </>
   );
 }

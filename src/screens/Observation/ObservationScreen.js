@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useDispatch } from 'react-redux';
-import { EmptyState } from '../../components/EmptyState.js';
+import { ScrollingEmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { StackHeader } from '../../components/StackHeader.js';
 import { loadObservationForm } from '../../store/observationForm.js';
@@ -35,7 +35,7 @@ export function ObservationScreen({ route }) {
     <Screen>
       <StackHeader title="Observation" />
       {initialState === null && (
-        <EmptyState
+        <ScrollingEmptyState
           icon="document-text-outline"
           title="Form not available"
           message="This assignment or its template is not on this phone. Sync when connected."
