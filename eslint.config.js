@@ -22,6 +22,12 @@ const browserOnlyGlobals = Object.keys(globals.browser).filter(
   (name) => !REACT_NATIVE_GLOBALS.includes(name),
 );
 
+// Node and Chromium have these, so no test would fail.
+const ABSENT_SIGNAL_PROPERTIES = [
+  { property: 'throwIfAborted' },
+  { object: 'signal', property: 'reason' },
+].map((rule) => ({ ...rule, message: "React Native's AbortSignal does not have it." }));
+
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test', 'e2e', 'benchmark', 'server'];
 const USER_INTERFACE_DIRECTORIES = ['screens', 'components', 'hooks', 'navigation'];
 const DATA_DIRECTORIES = ['api', 'database', 'sync', 'session', 'photos'];
@@ -49,6 +55,7 @@ export default defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-restricted-globals': ['error', ...browserOnlyGlobals],
+      'no-restricted-properties': ['error', ...ABSENT_SIGNAL_PROPERTIES],
       'import/no-restricted-paths': [
         'error',
         {
