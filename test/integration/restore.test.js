@@ -119,3 +119,13 @@ test('reports a lost photo of which the phone has no copy', async () => {
 
   assert.match((await app.getRow('photos', id)).syncError, /this phone has no copy/);
 });
+
+test('sends a deletion request that the restore lost again', async () => {
+  await app.session.requestDataDeletion();
+  await app.waitUntilIdle();
+
+  await restoreBackup();
+  await app.syncAll();
+
+  assert.equal((await server.pool.query('SELECT id FROM deletion_requests')).rowCount, 1);
+});

@@ -1,4 +1,4 @@
-import { after, before, test } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 import { startSimulator } from './simulation/startSimulator.js';
 
 const SEED_COUNT = 20;
@@ -9,8 +9,10 @@ before(async () => {
 });
 after(() => simulator.stop());
 
-for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
-  test(`schedule ${seed} leaves nothing lost, duplicated or stuck`, async () => {
-    await simulator.simulateSeed(seed);
-  });
-}
+describe('sync simulation', { concurrency: 4 }, () => {
+  for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
+    test(`schedule ${seed} leaves nothing lost, duplicated or stuck`, async () => {
+      await simulator.simulateSeed(seed);
+    });
+  }
+});
