@@ -1,6 +1,6 @@
 import pMap from 'p-map';
 import { encodePlanImage } from './encodePlanImage.js';
-import { limitLongestEdge, openRaster, toRaster } from './raster.js';
+import { openRaster, toRaster } from './raster.js';
 import { readPlanSource } from './readPlanSource.js';
 import { createTileLayout, listTileRegions } from './tiles.js';
 
@@ -10,7 +10,9 @@ const THUMBNAIL_EDGE_PX = 480;
 const TILE_CONCURRENCY = 4;
 
 const shrinkRaster = (raster, maxEdgePx) =>
-  toRaster(limitLongestEdge(openRaster(raster).removeAlpha(), maxEdgePx));
+  toRaster(
+    openRaster(raster).resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true }),
+  );
 
 async function createTiles(source) {
   if (Math.max(source.info.width, source.info.height) <= MAX_IMAGE_EDGE_PX) return null;

@@ -9,7 +9,7 @@ const MAX_PNG_BYTES_PER_PIXEL = 0.5;
  * @returns {Promise<{ bytes: Buffer, extension: 'png' | 'jpg' }>}
  */
 export async function encodePlanImage(raster) {
-  const pngBytes = await openRaster(raster).removeAlpha().png().toBuffer();
+  const pngBytes = await openRaster(raster).png().toBuffer();
   if (pngBytes.length <= raster.info.width * raster.info.height * MAX_PNG_BYTES_PER_PIXEL) {
     return { bytes: pngBytes, extension: 'png' };
   }

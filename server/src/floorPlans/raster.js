@@ -11,8 +11,3 @@ export function openRaster({ data, info: { width, height, channels } }) {
 export function toRaster(pipeline) {
   return pipeline.raw().toBuffer({ resolveWithObject: true });
 }
-
-/** Adds a resize step that never enlarges. */
-export function limitLongestEdge(pipeline, maxEdgePx) {
-  return pipeline.resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true });
-}

@@ -4,6 +4,7 @@ import { createCanvas } from '@napi-rs/canvas';
 import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { InputError } from '../services/office/InputError.js';
 import { assertSourceDimensions, MAX_SOURCE_PIXEL_COUNT } from './limits.js';
+import { openRaster, toRaster } from './raster.js';
 
 const POINTS_PER_INCH = 72;
 const MIN_DPI = 150;
@@ -44,13 +45,14 @@ async function renderPage(page) {
   assertSourceDimensions(info);
   const canvas = createCanvas(info.width, info.height);
   await page.render({ canvas, viewport, background: '#FFFFFF' }).promise;
-  // canvas.data() would avoid this copy, but its memory is freed when the canvas is collected.
-  const { data } = canvas.getContext('2d').getImageData(0, 0, info.width, info.height);
+  // data() is a view of the canvas's memory, which is freed when the canvas is resized or collected.
+  const raster = await toRaster(openRaster({ data: canvas.data(), info }).removeAlpha());
+  canvas.width = 1;
   // pdf.js renders an undecodable content stream as an empty page, without an error.
-  if (data.every((channelValue) => channelValue === 255)) {
+  if (raster.data.every((channelValue) => channelValue === 255)) {
     throw new InputError(`The PDF is damaged, or page ${page.pageNumber} is blank.`);
   }
-  return { data, info };
+  return raster;
 }
 
 function toInputError(error) {

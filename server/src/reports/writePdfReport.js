@@ -16,10 +16,8 @@ import { drawPlanPage } from './pdf/planPage.js';
 import { drawSummary } from './pdf/summary.js';
 import { FONT_PATHS } from './pdf/theme.js';
 
-// How many observations have their photos decoded ahead of the one being drawn.
-const PREFETCH_COUNT = 2;
-// Each concurrent photo adds about 25 MB of peak memory.
-const PHOTO_CONCURRENCY = 2;
+// Observations whose photos are decoded ahead of drawing. Each concurrent one adds about 25 MB.
+const PREFETCH_OPTIONS = { concurrency: 2, backpressure: 4 };
 // File writes share a thread pool with sharp, so each must carry a lot to keep up.
 const WRITE_BUFFER_BYTE_COUNT = 4 * 2 ** 20;
 
@@ -70,12 +68,11 @@ async function drawObservations(flow, report, { crops, finishStep }) {
   const readBlock = async (observation) => ({
     observation,
     crop: crops.get(observation.id),
-    photos: await pMap(observation.photos, readPhotoEntry, { concurrency: PHOTO_CONCURRENCY }),
+    photos: await pMap(observation.photos, readPhotoEntry, { concurrency: 1 }),
   });
   const pageNumbers = new Map();
   if (observations.length > 0) flow.addPage();
-  const prefetchOptions = { concurrency: 1, backpressure: PREFETCH_COUNT };
-  for await (const block of pMapIterable(observations, readBlock, prefetchOptions)) {
+  for await (const block of pMapIterable(observations, readBlock, PREFETCH_OPTIONS)) {
     pageNumbers.set(block.observation.id, drawObservation(flow, block, report));
     const totalCount = observations.length;
     await finishStep({ stage: 'Observations', completedCount: pageNumbers.size, totalCount });

@@ -1,9 +1,8 @@
 import sharp from 'sharp';
-import { limitLongestEdge, toRaster } from '../../floorPlans/raster.js';
+import { toRaster } from '../../floorPlans/raster.js';
 
 // At least 216 dpi at the size at which the report prints a photo.
-const MAX_PHOTO_EDGE_PX = 744;
-const PHOTO_QUALITY = 72;
+const PHOTO_FORMAT = { maxEdgePx: 744, quality: 72 };
 
 // Each file is read once, so libvips' operation cache would only hold on to memory.
 sharp.cache(false);
@@ -14,11 +13,16 @@ async function readImage(filePath, decode) {
   return decode(sharp(filePath, { autoOrient: true })).catch(() => null);
 }
 
+/** Resampling and encoding take most of an export's time, so both use their fastest settings. */
+export function toReportJpeg(pipeline, { maxEdgePx, quality }) {
+  return pipeline
+    .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true, kernel: 'linear' })
+    .jpeg({ quality, optimiseCoding: false });
+}
+
 export function readPhoto(filePath) {
   return readImage(filePath, (image) =>
-    limitLongestEdge(image, MAX_PHOTO_EDGE_PX)
-      .jpeg({ quality: PHOTO_QUALITY })
-      .toBuffer({ resolveWithObject: true }),
+    toReportJpeg(image, PHOTO_FORMAT).toBuffer({ resolveWithObject: true }),
   );
 }
 

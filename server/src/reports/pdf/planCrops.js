@@ -1,15 +1,15 @@
 import path from 'node:path';
 import { pMapIterable } from 'p-map';
 import sharp from 'sharp';
-import { limitLongestEdge, openRaster } from '../../floorPlans/raster.js';
+import { openRaster } from '../../floorPlans/raster.js';
 import { listTileRegions } from '../../floorPlans/tiles.js';
 import { CROP_SIZE, getCropViewport } from './cropViewport.js';
 import { listPlanPoints } from './drawing.js';
+import { toReportJpeg } from './images.js';
 
 // 216 dpi at the printed size.
-const MAX_CROP_EDGE_PX = 3 * CROP_SIZE.width;
+const CROP_FORMAT = { maxEdgePx: 3 * CROP_SIZE.width, quality: 78 };
 const MAX_TILE_REGION_WIDTH_PX = 4096;
-const CROP_QUALITY = 78;
 // Each concurrent crop adds about 40 MB of peak memory.
 const CROP_CONCURRENCY = 2;
 
@@ -79,9 +79,7 @@ export function writePlanCrops({ floorPlan, overview, observations, mediaPaths, 
   async function writeCrop(observation) {
     const { pipeline, imageFrame, planFrame } = openCrop(listPlanPoints(observation), source);
     const filePath = path.join(cropDirectory, `${observation.id}.jpg`);
-    await limitLongestEdge(pipeline, MAX_CROP_EDGE_PX)
-      .jpeg({ quality: CROP_QUALITY })
-      .toFile(filePath);
+    await toReportJpeg(pipeline, CROP_FORMAT).toFile(filePath);
     return [observation.id, { filePath, imageFrame, planFrame }];
   }
 
