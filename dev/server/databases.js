@@ -44,7 +44,7 @@ export async function createDatabaseIfMissing(databaseUrl) {
   try {
     await queryOnce(databaseUrl, 'SELECT 1').catch((error) => {
       if (error.code !== UNKNOWN_DATABASE_CODE) throw error;
-      const sql = `CREATE DATABASE ${pg.escapeIdentifier(database)}`;
+      const sql = `CREATE DATABASE ${pg.escapeIdentifier(database)} ENCODING UTF8 TEMPLATE template0`;
       return queryOnce(replaceDatabaseName(databaseUrl, 'postgres'), sql);
     });
   } catch (error) {

@@ -6,7 +6,7 @@ import { queryOnce, replaceDatabaseName } from '../../dev/server/databases.js';
 export async function createTemporaryDatabase(templateName = 'template0') {
   const serverUrl = readDatabaseUrl();
   const name = `floornote_e2e_${randomBytes(6).toString('hex')}`;
-  await queryOnce(serverUrl, `CREATE DATABASE ${name} TEMPLATE ${templateName}`);
+  await queryOnce(serverUrl, `CREATE DATABASE ${name} ENCODING UTF8 TEMPLATE ${templateName}`);
   return {
     name,
     url: replaceDatabaseName(serverUrl, name),

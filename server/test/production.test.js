@@ -80,6 +80,14 @@ describe('start-up', () => {
     onTestFinished(drop);
     await expect(startServerProcess({ ...server, databaseUrl })).rejects.toThrow('npm run migrate');
   });
+});
+
+describe('runMigrations', () => {
+  it('refuses a database whose encoding is not UTF-8', async () => {
+    const database = await createTestDatabase({ isMigrated: false, encoding: 'SQL_ASCII' });
+    onTestFinished(database.drop);
+    await expect(runMigrations(database.databaseUrl)).rejects.toThrow('received SQL_ASCII');
+  });
 
   it('applies no migration twice', async () => {
     expect(await runMigrations(server.databaseUrl)).toEqual([]);

@@ -7,11 +7,23 @@ import { createPool } from './pool.js';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 const UNDEFINED_TABLE = '42P01';
 
+/** In another encoding, length checks count bytes and reject valid text that is not ASCII. */
+async function assertUtf8Encoding(client) {
+  const [{ server_encoding: encoding }] = (await client.query('SHOW server_encoding')).rows;
+  if (encoding !== 'UTF8') {
+    throw new Error(
+      `The database's encoding must be UTF8, received ${encoding}. ` +
+        'Create it with: createdb --encoding UTF8 --template template0',
+    );
+  }
+}
+
 /** Applies the pending migrations in one transaction, and returns their names. */
 export async function runMigrations(databaseUrl) {
   const pool = createPool(databaseUrl);
   const dbClient = await pool.connect();
   try {
+    await assertUtf8Encoding(dbClient);
     const migrations = await runner({
       dbClient,
       dir: MIGRATIONS_DIRECTORY,

@@ -23,9 +23,9 @@ async function executeOnServer(sql) {
 }
 
 /** Creates a temporary database on the server that DATABASE_URL names. */
-export async function createTestDatabase({ isMigrated = true } = {}) {
+export async function createTestDatabase({ isMigrated = true, encoding = 'UTF8' } = {}) {
   const name = `floornote_test_${randomBytes(8).toString('hex')}`;
-  await executeOnServer(`CREATE DATABASE ${name}`);
+  await executeOnServer(`CREATE DATABASE ${name} ENCODING ${encoding} TEMPLATE template0`);
   const databaseUrl = replaceDatabaseName(getServerUrl(), name);
   if (isMigrated) await runMigrations(databaseUrl);
   const pool = createPool(databaseUrl);
