@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createLogger } from '../src/logger.js';
 import { hashPassword } from '../src/security/passwords.js';
+import { createUser, resetPassword } from '../src/services/office/users.js';
 import { createApiClient } from './support/createApiClient.js';
 import { createTestUser } from './support/fixtures.js';
 import { useTestServer } from './support/useTestServer.js';
@@ -56,6 +57,12 @@ describe('the sign-in page', () => {
   it('shows the form and ignores other OAuth parameters', async () => {
     const { text } = await openPage({ client_id: 'floornote', response_type: 'code' }).expect(200);
     expect(text).toContain('<form');
+  });
+
+  it('accepts an email that the office typed with combining accents', async () => {
+    const email = 'inspector-e\u0301@example.com';
+    await createUser(server, { ...user, email, name: 'Demo Inspector', password: PASSWORD });
+    expect((await submitForm({ email })).status).toBe(303);
   });
 
   it.each([
@@ -150,6 +157,12 @@ describe('rate limits', () => {
   it('end with their window', async () => {
     await failSignIn(10);
     await server.query('UPDATE rate_limits SET expires_at = now()');
+    expect((await submitForm()).status).toBe(303);
+  });
+
+  it('end for an account when the office resets its password', async () => {
+    await failSignIn(10);
+    await resetPassword(server, { email: user.email, password: PASSWORD });
     expect((await submitForm()).status).toBe(303);
   });
 

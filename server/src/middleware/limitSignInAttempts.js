@@ -1,5 +1,5 @@
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
-import { createRateLimitStore } from '../services/rateLimitStore.js';
+import { ACCOUNT_KEY_PREFIX, createRateLimitStore } from '../services/rateLimitStore.js';
 
 const WINDOW_MS = 15 * 60 * 1000;
 const MAX_FAILURES_PER_ADDRESS = 100;
@@ -19,6 +19,6 @@ export function limitSignInAttempts({ pool, logger }, handler) {
     });
   return [
     createLimiter('address:', MAX_FAILURES_PER_ADDRESS, ({ ip }) => ipKeyGenerator(ip)),
-    createLimiter('account:', MAX_FAILURES_PER_ACCOUNT, ({ res }) => res.locals.email),
+    createLimiter(ACCOUNT_KEY_PREFIX, MAX_FAILURES_PER_ACCOUNT, ({ res }) => res.locals.email),
   ];
 }

@@ -1,17 +1,25 @@
-/** Registers a key. A repeated upload restarts the period after which unused media is purged. */
+/**
+ * Registers a key. A repeated upload restarts the period after which unused media is purged.
+ * Returns false, and registers nothing, if the uploader was erased during the upload.
+ */
 export async function upsertMedia(database, { mediaKey, organisationId, uploaderId }) {
-  await database.query(
-    `WITH stored AS (
-       INSERT INTO media (key, organisation_id) VALUES ($1, $2)
+  const { rowCount } = await database.query(
+    `WITH uploader AS (
+       SELECT id FROM users WHERE id = $3 AND erased_at IS NULL FOR SHARE
+     ), stored AS (
+       INSERT INTO media (key, organisation_id)
+       SELECT $1, $2 WHERE $3 IS NULL OR EXISTS (SELECT FROM uploader)
        ON CONFLICT (key) DO UPDATE
        SET unreferenced_since = CASE WHEN media.unreferenced_since IS NOT NULL THEN now() END
        RETURNING key
+     ), upload AS (
+       INSERT INTO media_uploads (media_key, user_id) SELECT key, id FROM stored, uploader
+       ON CONFLICT DO NOTHING
      )
-     INSERT INTO media_uploads (media_key, user_id)
-     SELECT key, $3 FROM stored WHERE $3::text IS NOT NULL
-     ON CONFLICT DO NOTHING`,
+     SELECT FROM stored`,
     [mediaKey, organisationId, uploaderId],
   );
+  return rowCount === 1;
 }
 
 export async function canReadMedia(database, userId, mediaKey) {

@@ -16,7 +16,8 @@ async function commitMedia({ pool, mediaStore }, temporaryPath, file) {
   const { organisationId, uploaderId, directory, extension } = file;
   const mediaKey = `${directory}/${await hashFile(organisationId, temporaryPath)}.${extension}`;
   // The row comes first: it waits for a purge of this key, and no file is left without a row.
-  await upsertMedia(pool, { mediaKey, organisationId, uploaderId });
+  const isRegistered = await upsertMedia(pool, { mediaKey, organisationId, uploaderId });
+  if (!isRegistered) throw new ApiError('account_erased');
   await mediaStore.commitFile(temporaryPath, mediaKey);
   return mediaKey;
 }

@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { createMediaStore } from '../../src/media/mediaStore.js';
+import { incrementHitCount } from '../../src/repositories/rateLimits.js';
 import {
   completeDeletionRequest,
   listDeletionRequests,
   receiveDeletionRequest,
 } from '../../src/services/office/deletionRequests.js';
+import { ACCOUNT_KEY_PREFIX } from '../../src/services/rateLimitStore.js';
 import { createJpeg, insertRow } from '../support/fixtures.js';
 import { exportPdf } from './support/exports.js';
 import { setUpOfficeFactory } from './support/office.js';
@@ -62,6 +64,19 @@ describe.each(['delete', 'keep'])('with either outcome (%s)', (outcome) => {
     expect(await query('SELECT * FROM users WHERE id = $1', user.id)).toMatchObject([
       { email: null, display_name: null, password_hash: null },
     ]);
+  });
+
+  it("leaves no hash of the user's email in the sign-in limits", async () => {
+    const { complete, context, query, user } = await createRequest();
+    await incrementHitCount(context.pool, ACCOUNT_KEY_PREFIX + user.email, 60_000);
+    await complete(outcome);
+    expect(await query('SELECT * FROM rate_limits')).toEqual([]);
+  });
+
+  it('refuses an upload that was authenticated before the erasure and ends after it', async () => {
+    const { complete, storePhoto } = await createRequest();
+    await complete(outcome);
+    await expect(storePhoto()).rejects.toMatchObject({ code: 'account_erased' });
   });
 
   it('sets the status to done', async () => {

@@ -11,6 +11,7 @@ import {
   eraseUserIdentity,
   selectUserMediaKeys,
 } from '../../repositories/office/erasure.js';
+import { clearSignInFailures } from '../rateLimitStore.js';
 import { InputError } from './InputError.js';
 import { createEnumSchema, idSchema, parseInput } from './inputSchemas.js';
 import { purgeMedia } from './maintenance.js';
@@ -47,12 +48,14 @@ export async function completeDeletionRequest(context, input) {
     { requestId: idSchema, observations: createEnumSchema(['delete', 'keep']) },
     input,
   );
-  const { userId, observationCount, openAssignmentCount } = await requireOpenRequest(
+  const { userId, email, observationCount, openAssignmentCount } = await requireOpenRequest(
     context.pool,
     requestId,
   );
   await withWriteTransaction(context.pool, async (client) => {
     await eraseUserIdentity(client, userId);
+    // The count is stored under a hash of the email, which is null on a second run.
+    if (email) await clearSignInFailures(client, email);
     if (observations === 'delete') {
       const mediaKeys = await selectUserMediaKeys(client, userId);
       await deleteUserRecords(client, userId);

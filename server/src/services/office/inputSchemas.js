@@ -46,6 +46,7 @@ export const idSchema = z
 export const emailSchema = z
   .string(expecting('an email address'))
   .trim()
+  .normalize('NFC')
   .max(254, 'must be at most 254 characters')
   .pipe(z.email({ pattern: z.regexes.unicodeEmail, ...expecting('an email address') }));
 

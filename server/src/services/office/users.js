@@ -9,6 +9,7 @@ import {
   updateUserDisabled,
 } from '../../repositories/office/users.js';
 import { hashPassword } from '../../security/passwords.js';
+import { clearSignInFailures } from '../rateLimitStore.js';
 import { InputError } from './InputError.js';
 import { createRequiredTextSchema, emailSchema, idSchema, parseInput } from './inputSchemas.js';
 import { parseOrganisationFilter, requireOrganisation } from './organisations.js';
@@ -53,6 +54,7 @@ export async function resetPassword({ pool }, input) {
     const user = await requireUser(client, email);
     await updatePasswordHash(client, user.id, passwordHash);
     await deleteUserTokens(client, user.id);
+    await clearSignInFailures(client, email);
   });
 }
 
