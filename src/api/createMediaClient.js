@@ -19,12 +19,16 @@ export function createMediaClient({ services, token, signal }) {
   async function runTransfer(transferFile, { url, path, onProgress }) {
     if (signal.aborted) throw new ApiError('aborted', `Transfer of ${path} was aborted`);
     const controller = new AbortController();
-    const abortTransfer = () => controller.abort();
     let timer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
     let isSettled = false;
 
+    function abortTransfer() {
+      clearTimeout(timer);
+      controller.abort();
+    }
+
     function handleProgress(fraction) {
-      if (isSettled) return;
+      if (isSettled || controller.signal.aborted) return;
       clearTimeout(timer);
       timer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
       onProgress?.(fraction);

@@ -53,3 +53,11 @@ test("aborts the transfer with the client's signal", async () => {
 
   expect(await outcome).toBe('aborted');
 });
+
+test('clears its timer as soon as it is aborted', () => {
+  const { controller } = startUpload();
+
+  controller.abort();
+
+  expect(jest.getTimerCount()).toBe(0);
+});
