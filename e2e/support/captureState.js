@@ -42,6 +42,8 @@ async function listAccessibilityViolations(page) {
  * stopping it, so later states are still captured.
  */
 export async function captureState(page, name) {
+  // A component that mounts while the scheme changes would miss the change.
+  await captureStableFrame(page);
   for (const colorScheme of ['dark', 'light']) {
     const variant = `${test.info().project.name}-${colorScheme}`;
     await page.emulateMedia({ colorScheme });
