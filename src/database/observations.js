@@ -21,7 +21,7 @@ export function listObservations(database, assignmentId) {
   );
 }
 
-/** The columns that lists and pins show, highest number first, each with its first photo. */
+/** The columns that lists and pins show, lowest number first, each with its first photo. */
 export function listObservationSummaries(database, assignmentId) {
   return database.selectAll(
     `SELECT o.id, o.number, o.title, o.severity, o.note, o.floor_plan_id, o.pin_x, o.pin_y,
@@ -33,7 +33,7 @@ export function listObservationSummaries(database, assignmentId) {
         FROM photos WHERE observation_id = o.id AND deleted_at IS NULL
         ORDER BY taken_at LIMIT 1) AS first_photo_json
      FROM observations o WHERE o.assignment_id = $assignmentId AND o.deleted_at IS NULL
-     ORDER BY o.number DESC`,
+     ORDER BY o.number`,
     { assignmentId },
   );
 }

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import * as observations from '../database/observations.js';
 import { createQueryHook } from './localQueries.js';
 import { selectSession } from './session.js';
@@ -9,12 +10,20 @@ export const useObservation = createQueryHook(
   observations.getObservation,
 );
 
-/** Takes an assignment id. */
-export const useObservationSummaries = createQueryHook(
+const useAscendingSummaries = createQueryHook(
   'observationSummaries',
   ['observations', 'photos'],
   observations.listObservationSummaries,
 );
+
+/**
+ * Highest number first. The cache keeps the identity of a row that is unchanged at the same index,
+ * so it holds them in ascending order, in which a new observation moves no other row.
+ */
+export function useObservationSummaries(assignmentId) {
+  const summaries = useAscendingSummaries(assignmentId);
+  return useMemo(() => summaries && [...summaries].reverse(), [summaries]);
+}
 
 /** Takes `{ assignmentId, observationId }`. */
 export const useDisplayedNumber = createQueryHook(

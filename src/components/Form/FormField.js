@@ -9,30 +9,11 @@ import { FieldLabel } from './FieldLabel.js';
 import { FIELD_TYPES } from './fieldTypes.js';
 import { ReadOnlyAnswer } from './ReadOnlyAnswer.js';
 
-/**
- * Renders the descriptor `field` (a template field with a `name`) and subscribes to that input
- * alone, so typing in another field does not render it. `onScrollRequest` receives this field's
- * view whenever the callback changes.
- */
-export const FormField = memo(function FormField({ control, field, isReadOnly, onScrollRequest }) {
-  const { Input, getHint, formatInput, isClearable } = FIELD_TYPES[field.type];
-  const { field: input, fieldState, formState } = useController({ control, name: field.name });
-  const { value, onChange, onBlur, ref: inputRef } = input;
-  const error = fieldState.error?.message;
-  const viewRef = useRef(null);
-  // After Save, the footer announces the number of errors instead.
-  useAnnouncement(error && !formState.isSubmitted ? `${field.label}: ${error}` : null);
-
-  useEffect(() => {
-    onScrollRequest?.(viewRef.current);
-  }, [onScrollRequest]);
-
-  if (isReadOnly) {
-    return <ReadOnlyAnswer label={field.label} text={isBlank(value) ? null : formatInput(value)} />;
-  }
-
+/** Memoised apart from FormField, which the form renders twice for every field on Save. */
+const FieldContent = memo(function FieldContent({ field, value, error, onChange, ...inputProps }) {
+  const { Input, getHint, isClearable } = FIELD_TYPES[field.type];
   return (
-    <View ref={viewRef} style={styles.field}>
+    <>
       <FieldLabel
         field={field}
         hint={getHint?.(field, value)}
@@ -45,10 +26,45 @@ export const FormField = memo(function FormField({ control, field, isReadOnly, o
         value={value}
         error={error}
         onChange={onChange}
+        {...inputProps}
+      />
+      {error && <FieldError message={error} />}
+    </>
+  );
+});
+
+/**
+ * Renders the descriptor `field` (a template field with a `name`) and subscribes to that input
+ * alone, so typing in another field does not render it. `onScrollRequest` receives this field's
+ * view whenever the callback changes.
+ */
+export const FormField = memo(function FormField({ control, field, isReadOnly, onScrollRequest }) {
+  const { field: input, fieldState, formState } = useController({ control, name: field.name });
+  const { value, onChange, onBlur, ref: inputRef } = input;
+  const error = fieldState.error?.message;
+  const viewRef = useRef(null);
+  // After Save, the footer announces the number of errors instead.
+  useAnnouncement(error && !formState.isSubmitted ? `${field.label}: ${error}` : null);
+
+  useEffect(() => {
+    onScrollRequest?.(viewRef.current);
+  }, [onScrollRequest]);
+
+  if (isReadOnly) {
+    const text = isBlank(value) ? null : FIELD_TYPES[field.type].formatInput(value);
+    return <ReadOnlyAnswer label={field.label} text={text} />;
+  }
+
+  return (
+    <View ref={viewRef} style={styles.field}>
+      <FieldContent
+        field={field}
+        value={value}
+        error={error}
+        onChange={onChange}
         onBlur={onBlur}
         inputRef={inputRef}
       />
-      {error && <FieldError message={error} />}
     </View>
   );
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner.js';
 import { Card } from '../../components/Card.js';
@@ -28,7 +29,7 @@ function StatusBanner({ assignment, nowMs }) {
   );
 }
 
-export function AssignmentSummary({ assignment }) {
+export const AssignmentSummary = memo(function AssignmentSummary({ assignment }) {
   const nowMs = useNowMs();
   const { siteName, building, description, addressText, templateName } = assignment;
   const dueDate = describeDueDate(assignment, nowMs);
@@ -51,7 +52,7 @@ export function AssignmentSummary({ assignment }) {
       </Card>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm },
