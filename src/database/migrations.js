@@ -140,6 +140,7 @@ CREATE TABLE photos (
   ${SYNC_COLUMNS}
 );
 CREATE INDEX photos_by_observation ON photos (observation_id, taken_at);
+CREATE INDEX stored_photos ON photos (local_path) WHERE local_path IS NOT NULL;
 CREATE INDEX unsynced_photos ON photos (observation_id) WHERE sync_state <> 'synced';
 
 CREATE TABLE drafts (

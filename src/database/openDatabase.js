@@ -24,7 +24,9 @@ async function migrateSchema(sqlite) {
 export async function openDatabase(sqlite) {
   // When Android recreates the activity, the previous runtime may still be finishing a write.
   await sqlite.execAsync('PRAGMA busy_timeout = 5000');
-  await sqlite.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  // The first two speed up a pull. page_size has no effect once the journal mode is WAL.
+  await sqlite.execAsync(`PRAGMA page_size = 16384; PRAGMA temp_store = MEMORY;
+    PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL`);
   await migrateSchema(sqlite);
 
   const connection = createConnection(sqlite);
