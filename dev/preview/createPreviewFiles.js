@@ -5,7 +5,7 @@ import { SETTING_KEYS } from './settingKeys.js';
 const DEFAULT_FREE_BYTES = 32 * 1024 ** 3;
 const MISSING_FILE_URI = 'data:,';
 
-const createEntry = (blob) => ({ blob, uri: URL.createObjectURL(blob) });
+const createEntry = (blob) => ({ blob, uri: null });
 const acceptAnyStatus = () => true;
 
 /**
@@ -21,6 +21,14 @@ export async function createPreviewFiles() {
   function readBlob(path) {
     if (!entriesByPath.has(path)) throw new Error(`path does not exist: ${path}`);
     return entriesByPath.get(path).blob;
+  }
+
+  /** An object URL is created on first use, because each takes a few milliseconds. */
+  function getUri(path) {
+    const entry = entriesByPath.get(path);
+    if (!entry) return MISSING_FILE_URI;
+    entry.uri ??= URL.createObjectURL(entry.blob);
+    return entry.uri;
   }
 
   async function writeBlob(path, blob) {
@@ -76,7 +84,7 @@ export async function createPreviewFiles() {
   }
 
   return {
-    getUri: (path) => entriesByPath.get(path)?.uri ?? MISSING_FILE_URI,
+    getUri,
     exists: async (path) => entriesByPath.has(path),
     getFreeBytes: async () =>
       Number(localStorage.getItem(SETTING_KEYS.freeBytes) ?? DEFAULT_FREE_BYTES),

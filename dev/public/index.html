@@ -26,6 +26,12 @@
       select {
         outline: none;
       }
+      /* On a phone, a covered screen keeps its layout. Without one, its list would measure every
+         row as empty and mount them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
