@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { IconText } from '../../components/IconText.js';
 import { ItemCard } from '../../components/ItemCard.js';
@@ -18,6 +18,8 @@ const MAX_THUMBNAIL_PIN_COUNT = 30;
 function FloorPlanCard({ floorPlan, observations }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  // At its base width, a large font scale would break "observations" in the middle of the word.
+  const width = Math.round(THUMBNAIL_WIDTH * Math.max(1, useWindowDimensions().fontScale));
   const { id: floorPlanId, assignmentId, levelLabel, localPath } = floorPlan;
   const pins = observations.filter(({ pinX }) => pinX !== null).slice(0, MAX_THUMBNAIL_PIN_COUNT);
   const countText =
@@ -26,14 +28,9 @@ function FloorPlanCard({ floorPlan, observations }) {
     <Card
       label={`${levelLabel} plan, ${countText}${localPath ? '' : ', not downloaded'}`}
       onPress={() => navigation.navigate('FloorPlan', { assignmentId, floorPlanId })}
-      style={styles.card}
+      style={[styles.card, { width: width + 2 }]}
     >
-      <PlanThumbnail
-        floorPlan={floorPlan}
-        pins={pins}
-        width={THUMBNAIL_WIDTH}
-        height={THUMBNAIL_HEIGHT}
-      />
+      <PlanThumbnail floorPlan={floorPlan} pins={pins} width={width} height={THUMBNAIL_HEIGHT} />
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {levelLabel}
@@ -83,6 +80,6 @@ export const FloorPlanStrip = memo(function FloorPlanStrip({ floorPlans, observa
 const useStyles = createStylesHook((colors) => ({
   strip: { marginHorizontal: -SPACING.lg },
   stripContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  card: { width: THUMBNAIL_WIDTH + 2, padding: 0, overflow: 'hidden' },
+  card: { padding: 0, overflow: 'hidden' },
   texts: { padding: 10, paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border },
 }));
