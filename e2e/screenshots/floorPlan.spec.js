@@ -2,6 +2,7 @@ import { captureState } from '../support/captureState.js';
 import { expect, test } from '../support/fixtures.js';
 import {
   getButton,
+  getPlanPoint,
   getVisible,
   insertPins,
   openPlan,
@@ -21,7 +22,7 @@ const LONG_TITLE = 'Suspended ceiling tiles are water-stained and sagging above 
 const getViewportPoint = (page, x, y) => getPointIn(getVisible(page, 'viewport'), x, y);
 
 async function zoomIn(page, touch) {
-  await touch.pinch(await getViewportPoint(page, 0.44, 0.43), 70, 230);
+  await touch.pinch(await getPlanPoint(page, 0.42, 0.48), 60, 230);
   await waitUntilPlanRests(page);
 }
 
@@ -29,7 +30,7 @@ async function zoomIn(page, touch) {
 async function drawShape(page, touch, { tool, color, points }) {
   await page.getByRole('radio', { name: tool }).click();
   await page.getByRole('radio', { name: color }).tap();
-  await touch.drag(...(await Promise.all(points.map((point) => getViewportPoint(page, ...point)))));
+  await touch.drag(...(await Promise.all(points.map((point) => getPlanPoint(page, ...point)))));
 }
 
 async function waitForPreview(page) {
@@ -70,9 +71,9 @@ test('the sheets of a plan', async ({ page, phone }) => {
 });
 
 test('drawing on a plan', async ({ page, phone, touch }) => {
-  const loop = Array.from({ length: 22 }, (_, index) => [
-    0.3 + 0.18 * Math.cos(index * 0.31),
-    0.22 + 0.08 * Math.sin(index * 0.31),
+  const loop = Array.from({ length: 28 }, (_, index) => [
+    0.365 + 0.05 * Math.cos(index * 0.25),
+    0.265 + 0.07 * Math.sin(index * 0.25 + 0.2),
   ]);
   await openLevel1({ page, phone });
   await zoomIn(page, touch);
@@ -82,16 +83,16 @@ test('drawing on a plan', async ({ page, phone, touch }) => {
     tool: 'Line',
     color: 'Blue',
     points: [
-      [0.15, 0.45],
-      [0.55, 0.45],
+      [0.32, 0.48],
+      [0.5, 0.48],
     ],
   });
   await drawShape(page, touch, {
     tool: 'Rectangle',
     color: 'Red',
     points: [
-      [0.4, 0.55],
-      [0.75, 0.68],
+      [0.425, 0.66],
+      [0.55, 0.79],
     ],
   });
   await captureState(page, 'plan-drawing');
