@@ -116,13 +116,16 @@ describe('a user who never had the assignment', () => {
     expect(result.reason).toBe('unknown_assignment');
   });
 
-  it("neither pulls nor uses another organisation's template", async () => {
+  it("cannot use another organisation's template", async () => {
     const { templateId } = (await server.createInspector()).assignment;
     const { client, assignment } = await server.createInspector();
-
     const result = await client.pushObservation(buildObservation(assignment, { templateId }));
-
     expect(result.reason).toBe('unknown_template');
+  });
+
+  it("does not pull another organisation's template", async () => {
+    await server.createInspector();
+    const { client, assignment } = await server.createInspector();
     expect((await client.pull()).templates.map(({ id }) => id)).toEqual([assignment.templateId]);
   });
 });

@@ -4,14 +4,18 @@ import { useTestServer } from './support/useTestServer.js';
 
 const server = useTestServer();
 
-it('stores a status and answers its retry with stored', async () => {
+it('stores a status', async () => {
   const { client, assignment } = await server.createInspector();
   const change = buildStatusChange(assignment);
-
   await client.pushStatus(change);
-
-  expect(await client.pushStatus(change)).toEqual({ id: assignment.id, status: 'stored' });
   expect((await client.pull()).assignments).toMatchObject([change]);
+});
+
+it('answers a retry with stored', async () => {
+  const { client, assignment } = await server.createInspector();
+  const change = buildStatusChange(assignment);
+  await client.pushStatus(change);
+  expect(await client.pushStatus(change)).toEqual({ id: assignment.id, status: 'stored' });
 });
 
 it('keeps both a completion and a later office edit to another field', async () => {

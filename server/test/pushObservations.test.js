@@ -78,12 +78,15 @@ describe('a new observation', () => {
 });
 
 describe('last write wins', () => {
-  it('stores a later edit and keeps the earlier version as a revision', async () => {
+  it('stores a later edit', async () => {
     const { client, observation } = await server.createInspectorWithWork();
-
     await client.pushObservation(editRecord(observation, { title: 'Edited' }));
-
     expect((await server.findRow('observations', observation.id)).title).toBe('Edited');
+  });
+
+  it('keeps the version before an edit as a revision', async () => {
+    const { client, observation } = await server.createInspectorWithWork();
+    await client.pushObservation(editRecord(observation, { title: 'Edited' }));
     expect(await server.listRevisions(observation)).toEqual([
       { reason: 'updated', title: observation.title },
     ]);

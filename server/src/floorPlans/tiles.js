@@ -1,4 +1,4 @@
-export const TILE_SIZE_PX = 1024;
+const TILE_SIZE_PX = 1024;
 
 export function createTileLayout({ width, height }) {
   return {

@@ -48,8 +48,8 @@ export function createMediaStore(mediaDirectory) {
     },
 
     /**
-     * Writes `content` to a temporary file and calls
-     * `callback(temporaryPath)`. The file is removed afterwards unless `commitFile` has moved it.
+     * Writes `content` to a temporary file and calls `callback(temporaryPath)`. The file is removed
+     * afterwards unless `commitFile` has moved it.
      */
     async withTemporaryFile(content, callback) {
       const temporaryPath = path.join(await createTemporaryDirectory(), randomUUID());

@@ -1,3 +1,4 @@
+import { rm, writeFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { exportPdf } from './support/exports.js';
 import { createImage, createOrientation6Jpeg } from './support/files.js';
@@ -42,6 +43,19 @@ describe.each([
     const [pin, marker] = [findBounds(PIN_COLOR), findBounds(MARKER_COLOR)];
     expectNear([pin.bottomX, pin.bottom], [marker.left + marker.width / 2, marker.top]);
   });
+});
+
+it.each([
+  ['missing', (filePath) => rm(filePath)],
+  ['damaged', (filePath) => writeFile(filePath, 'not an image')],
+])('crops the overview around a pin whose tile is %s', async (_, breakFile) => {
+  const office = await createOffice();
+  const plan = await addPlanWithMarker(office, { width: 4200, height: 600, x: 0.3, y: 0.5 });
+  await office.addObservation({ floor_plan_id: plan.id, pin_x: 0.3, pin_y: 0.5 });
+  await breakFile(office.context.mediaStore.getPath(plan.tileGrid.keys[1]));
+  const findBounds = await (await exportPdf(office)).renderPage(OBSERVATION_PAGE_NUMBER);
+  const [pin, marker] = [findBounds(PIN_COLOR), findBounds(MARKER_COLOR)];
+  expectNear([pin.bottomX, pin.bottom], [marker.left + marker.width / 2, marker.top]);
 });
 
 describe('a rectangle', () => {

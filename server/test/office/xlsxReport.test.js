@@ -36,11 +36,14 @@ it('writes numbers as numbers', async () => {
   expect(await exportRow({ template_values: { gap: -1.5 } })).toMatchObject({ 'Gap (mm)': -1.5 });
 });
 
-it('writes No and a multiple choice as words', async () => {
-  const row = await exportRow({
-    template_values: { isEscapeRoute: false, defects: ['Closer', 'Seals'] },
-  });
-  expect(row).toMatchObject({ 'Escape route?': 'No', Defects: 'Closer, Seals' });
+it('writes false as No', async () => {
+  const row = await exportRow({ template_values: { isEscapeRoute: false } });
+  expect(row['Escape route?']).toBe('No');
+});
+
+it('joins a multiple choice with commas', async () => {
+  const row = await exportRow({ template_values: { defects: ['Closer', 'Seals'] } });
+  expect(row.Defects).toBe('Closer, Seals');
 });
 
 it.each(['Pacific/Auckland', 'America/Los_Angeles'])(
@@ -94,11 +97,15 @@ it('keeps the earlier label of a reworded field in its header', async () => {
   expect(sheet.getRow(1).values).toContain('Gap (cm) (earlier: Gap (mm))');
 });
 
-it('freezes the header and adds filters', async () => {
+it('freezes the header', async () => {
+  const { sheet } = await exportXlsx(await createOffice());
+  expect(sheet.views).toMatchObject([{ state: 'frozen', ySplit: 1 }]);
+});
+
+it('adds a filter to every column', async () => {
   const office = await createOffice();
   await office.addObservation();
   const { sheet } = await exportXlsx(office);
-  expect(sheet.views).toMatchObject([{ state: 'frozen', ySplit: 1 }]);
   expect(sheet.autoFilter).toBe(`A1:${sheet.lastColumn.letter}2`);
 });
 

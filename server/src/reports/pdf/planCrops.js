@@ -73,15 +73,17 @@ function openCrop(points, { tileGrid, overview, mediaPaths }) {
  *   plan, relative to the top left corner of a box of CROP_SIZE.
  */
 export function writePlanCrops({ floorPlan, overview, observations, mediaPaths, cropDirectory }) {
-  const hasAllTiles = floorPlan.tileGrid?.keys.every((key) => mediaPaths.has(key));
-  const source = { tileGrid: hasAllTiles ? floorPlan.tileGrid : null, overview, mediaPaths };
-
-  async function writeCrop(observation) {
+  async function writeCropFrom(tileGrid, observation) {
+    const source = { tileGrid, overview, mediaPaths };
     const { pipeline, imageFrame, planFrame } = openCrop(listPlanPoints(observation), source);
     const filePath = path.join(cropDirectory, `${observation.id}.jpg`);
     await toReportJpeg(pipeline, CROP_FORMAT).toFile(filePath);
     return [observation.id, { filePath, imageFrame, planFrame }];
   }
+
+  // If a tile is missing or undecodable, the overview shows the same area at a lower resolution.
+  const writeCrop = (observation) =>
+    writeCropFrom(floorPlan.tileGrid, observation).catch(() => writeCropFrom(null, observation));
 
   const positioned = observations.filter((observation) => listPlanPoints(observation).length > 0);
   return pMapIterable(positioned, writeCrop, { concurrency: CROP_CONCURRENCY });
