@@ -29,7 +29,7 @@ async function zoomIn(page, touch) {
 // Chromium ignores a tap that closely follows a fast drag, so the controls are clicked.
 async function drawShape(page, touch, { tool, color, points }) {
   await page.getByRole('radio', { name: tool }).click();
-  await page.getByRole('radio', { name: color }).tap();
+  await page.getByRole('radio', { name: color }).click();
   await touch.drag(...(await Promise.all(points.map((point) => getPlanPoint(page, ...point)))));
 }
 

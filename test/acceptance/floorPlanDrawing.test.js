@@ -8,7 +8,12 @@ import {
   renderPlan,
   saveForm,
 } from '../support/floorPlan.js';
-import { openAssignment, openSavedForm } from '../support/observationForm.js';
+import {
+  listDrafts,
+  openAssignment,
+  openSavedForm,
+  waitForDraft,
+} from '../support/observationForm.js';
 import { pressButton, renderSignedInApp } from '../support/renderApp.js';
 import {
   drawStroke,
@@ -141,7 +146,72 @@ test('shows a saved drawing on the plan', async () => {
   expect(await screen.findByTestId('drawing-path', INCLUDING_HIDDEN)).toBeOnTheScreen();
 });
 
+describe('an unsaved drawing', () => {
+  async function renderUnsavedLine() {
+    const app = await renderPlan();
+    await startDrawing('Line');
+    await drawOnPlan(TOP_LEFT, BOTTOM_RIGHT);
+    await waitForDraft(app, { drawing: [LINE] });
+    return app;
+  }
+
+  test('is offered as a draft after a kill', async () => {
+    const app = await renderUnsavedLine();
+
+    await app.restart();
+    await pressButton(/^Untitled observation/);
+    await saveForm('Damp patch');
+
+    expect(await getSyncedObservation(app)).toMatchObject(DRAWN_PIN);
+  });
+
+  test('leaves no draft when it is discarded', async () => {
+    const app = await renderUnsavedLine();
+
+    await pressButton('Cancel');
+    await pressButton('Discard drawing');
+
+    await waitFor(() => expect(listDrafts(app)).toEqual([]));
+  });
+
+  test('opens its form as new, not as a restored draft', async () => {
+    await renderUnsavedLine();
+
+    await pressButton('Save');
+
+    await screen.findByRole('button', { name: 'Save observation' });
+    expect(screen.queryByText(/^Draft restored/)).toBeNull();
+  });
+});
+
 describe('from the form', () => {
+  async function renderAddedLine() {
+    const app = await renderPlacement(DRAWN_PIN);
+    await pressButton('Edit drawing');
+    await drawOnPlan([0.4, 0.4], [0.5, 0.5]);
+    await waitForDraft(app, { drawing: [LINE, { kind: 'path' }] });
+    return app;
+  }
+
+  test('keeps an added stroke after a kill', async () => {
+    const app = await renderAddedLine();
+
+    await app.restart();
+    await pressButton(/Unsaved changes to observation 1/);
+    await saveForm();
+
+    expect((await getSyncedObservation(app)).drawing).toHaveLength(2);
+  });
+
+  test('leaves no draft when the added stroke is discarded', async () => {
+    const app = await renderAddedLine();
+
+    await pressButton('Cancel');
+    await pressButton('Discard drawing');
+
+    await waitFor(() => expect(listDrafts(app)).toEqual([]));
+  });
+
   test('moves the pin and keeps the drawing', async () => {
     const app = await renderPlacement(DRAWN_PIN);
 

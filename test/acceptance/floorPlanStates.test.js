@@ -72,6 +72,15 @@ test('shows the offline message instead of a blank plan when its file cannot be 
   expect(await screen.findByText(UNAVAILABLE_MESSAGE)).toBeOnTheScreen();
 });
 
+test('opens a plan on "Try again" after its image failed to load once', async () => {
+  await renderPlan();
+  fireEvent(screen.getByTestId('viewport').findByType(Image), 'error');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByTestId('viewport')).toBeOnTheScreen();
+});
+
 test('explains that the office removed the open plan', async () => {
   const app = await renderPlan();
 

@@ -1,6 +1,7 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
 import { containsPoint, projectPoint } from '../../domain/geometry.js';
 import { getGroupingZoom, getPinPoint, groupPins } from '../../domain/pinGroups.js';
 import { SEVERITY_LABELS } from '../../domain/severity.js';
@@ -18,6 +19,11 @@ function describeGroup([{ isDraft, number, title, severity }, ...otherPins]) {
     : [`Pin ${number}`, title, SEVERITY_LABELS[severity]];
   if (otherPins.length > 0) parts.push(`and ${otherPins.length} more nearby`);
   return parts.join(', ');
+}
+
+// groupPins returns new arrays, also for groups whose pins are unchanged.
+function areMarkerPropsEqual({ group, ...props }, { group: nextGroup, ...nextProps }) {
+  return shallowEqual(group, nextGroup) && shallowEqual(props, nextProps);
 }
 
 /** Depends only on the zoom, so a pan updates one view, the layer, however many pins there are. */
@@ -59,7 +65,7 @@ const PinMarker = memo(function PinMarker({ group, layout, zoom, isSelected, isD
       </Pin>
     </Animated.View>
   );
-});
+}, areMarkerPropsEqual);
 
 /**
  * The pins in and near the visible part of a `<Viewport>`, at constant size. Touches are hit-tested

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet.js';
 import { DrawingHeader } from '../../components/Drawing/DrawingHeader.js';
 import { DrawingLayer } from '../../components/Drawing/DrawingLayer.js';
@@ -14,8 +14,11 @@ import { playPinHaptic } from './playPinHaptic.js';
 import { usePlanMarks } from './usePlanMarks.js';
 import { PIN_ZOOM, usePlanViewport } from './usePlanViewport.js';
 
-/** Edits `placement` on one downloaded plan, which need not be the plan it is on now. */
-export function PlacementEditor({ level, observation, placement, onSubmit }) {
+/**
+ * Edits `placement` on one downloaded plan, which need not be the plan it is on now. `onChange`
+ * receives the unsubmitted placement after each stroke, and `placement` again after Cancel.
+ */
+export function PlacementEditor({ level, observation, placement, onChange, onSubmit }) {
   const { floorPlan, observations } = level;
   const isSamePlan = placement.floorPlanId === floorPlan.id;
   const drawing = isSamePlan ? placement.drawing : null;
@@ -26,9 +29,17 @@ export function PlacementEditor({ level, observation, placement, onSubmit }) {
   const [isDrawing, setIsDrawing] = useState(false);
   const [unconfirmedPlacement, setUnconfirmedPlacement] = useState(null);
 
+  const removesDrawing = Boolean(placement.drawing) && !isSamePlan;
+  const getDrawnPlacement = () => replaceDrawing(placement, floorPlan.id, editor.drawing);
+
+  const reportStrokes = useEffectEvent(() => {
+    if (isDrawing && !removesDrawing) onChange(getDrawnPlacement());
+  });
+  useEffect(() => reportStrokes(), [editor.shapes]);
+
   function submitPlacement(nextPlacement) {
     playPinHaptic();
-    if (placement.drawing && !isSamePlan) setUnconfirmedPlacement(nextPlacement);
+    if (removesDrawing) setUnconfirmedPlacement(nextPlacement);
     else onSubmit(nextPlacement);
   }
 
@@ -37,6 +48,7 @@ export function PlacementEditor({ level, observation, placement, onSubmit }) {
   function cancelDrawing() {
     editor.resetShapes(drawing);
     setIsDrawing(false);
+    onChange(placement);
   }
 
   const ownPins = isSamePlan ? [{ ...observation, ...placement }] : [];
@@ -47,7 +59,7 @@ export function PlacementEditor({ level, observation, placement, onSubmit }) {
           title={`Draw on ${floorPlan.levelLabel}`}
           editor={editor}
           onCancel={cancelDrawing}
-          onSave={() => submitPlacement(replaceDrawing(placement, floorPlan.id, editor.drawing))}
+          onSave={() => submitPlacement(getDrawnPlacement())}
         />
       ) : (
         <PlanHeader level={level} />

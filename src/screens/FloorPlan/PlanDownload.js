@@ -11,7 +11,7 @@ import { useColors } from '../../styles/theme.js';
 const UNAVAILABLE_MESSAGE = 'Plan not available offline. Sync when connected.';
 
 /** Downloads a plan that is not on the phone: when mounted, on reconnection and on request. */
-export function PlanDownload({ floorPlan: { id, levelLabel, localPath } }) {
+export function PlanDownload({ floorPlan: { id, levelLabel, localPath }, onRetry }) {
   const dispatch = useDispatch();
   const colors = useColors();
   const isOnline = useSelector(selectIsOnline);
@@ -26,6 +26,11 @@ export function PlanDownload({ floorPlan: { id, levelLabel, localPath } }) {
       setFailedAttemptIndex(isDownloaded && !localPath ? null : attemptIndex);
     });
   }, [dispatch, id, localPath, isOnline, attemptIndex]);
+
+  function retryDownload() {
+    setAttemptIndex(attemptIndex + 1);
+    onRetry();
+  }
 
   const isInProgress = download?.status === 'downloading';
   const isUnavailable = !isOnline || (failedAttemptIndex === attemptIndex && !isInProgress);
@@ -44,12 +49,7 @@ export function PlanDownload({ floorPlan: { id, levelLabel, localPath } }) {
           message={UNAVAILABLE_MESSAGE}
         >
           {isOnline && (
-            <Button
-              variant="secondary"
-              icon="refresh"
-              label="Try again"
-              onPress={() => setAttemptIndex(attemptIndex + 1)}
-            />
+            <Button variant="secondary" icon="refresh" label="Try again" onPress={retryDownload} />
           )}
         </EmptyState>
       ) : (

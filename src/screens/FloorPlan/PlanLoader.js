@@ -56,7 +56,11 @@ export function PlanLoader({ assignmentId, floorPlanId, onSelectPlan, renderPlan
     return (
       <>
         <PlanHeader level={level} />
-        <PlanDownload key={floorPlan.id} floorPlan={floorPlan} />
+        <PlanDownload
+          key={floorPlan.id}
+          floorPlan={floorPlan}
+          onRetry={() => setUnreadablePath(null)}
+        />
       </>
     );
   }

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { PlacementEditor } from './PlacementEditor.js';
 import { PlanLoader } from './PlanLoader.js';
@@ -6,6 +7,13 @@ import { PlanLoader } from './PlanLoader.js';
 export function PlanPlacementScreen({ route, navigation }) {
   const { assignmentId, observationId, number, severity, placement } = route.params;
   const [floorPlanId, setFloorPlanId] = useState(placement.floorPlanId);
+
+  // The form below this screen stores its placement in the draft, where strokes survive a kill.
+  function updateFormPlacement(nextPlacement) {
+    const formRoute = navigation.getState().routes.at(-2);
+    const action = CommonActions.setParams({ placement: nextPlacement });
+    navigation.dispatch({ ...action, source: formRoute.key });
+  }
 
   return (
     <PlanLoader
@@ -18,6 +26,7 @@ export function PlanPlacementScreen({ route, navigation }) {
           level={level}
           observation={{ id: observationId, number, severity }}
           placement={placement}
+          onChange={updateFormPlacement}
           onSubmit={(result) =>
             navigation.popTo('Observation', { placement: result }, { merge: true })
           }

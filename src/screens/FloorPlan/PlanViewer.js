@@ -10,23 +10,28 @@ import { PlanCanvas } from './PlanCanvas.js';
 import { PlanHeader } from './PlanHeader.js';
 import { PlacingToolbar } from './PlanToolbars.js';
 import { playPinHaptic } from './playPinHaptic.js';
+import { useDrawingDraft } from './useDrawingDraft.js';
 import { usePinSelection } from './usePinSelection.js';
 import { usePlanMarks } from './usePlanMarks.js';
 import { usePlanViewport } from './usePlanViewport.js';
 
 export const BROWSING = { mode: 'browsing' };
 
-/** One downloaded plan. `activity` is `{ mode, similarPin }`; see PlanCanvas for the modes. */
+/**
+ * One downloaded plan. `activity` is `{ mode, similarPin, draftId }`; see PlanCanvas for the modes.
+ * `draftId` is the id of the observation being drawn.
+ */
 export function PlanViewer({ level, activity, onChangeActivity }) {
   const { assignment, floorPlan, observations } = level;
   const navigation = useNavigation();
   const { createUuid } = useServices();
   const viewport = usePlanViewport(floorPlan);
   const editor = useDrawingEditor(null);
-  const marks = usePlanMarks({ floorPlan, observations });
-  const selection = usePinSelection({ pins: marks.pins, viewport, onOpenDraft: openObservation });
   const canAdd = canAddObservation(assignment);
-  const { mode, similarPin } = canAdd ? activity : BROWSING;
+  const { mode, similarPin, draftId } = canAdd ? activity : BROWSING;
+  const marks = usePlanMarks({ floorPlan, observations, excludedId: draftId });
+  const selection = usePinSelection({ pins: marks.pins, viewport, onOpenDraft: openObservation });
+  const discardDraft = useDrawingDraft({ level, observationId: draftId, drawing: editor.drawing });
 
   function startActivity(nextActivity) {
     selection.clearSelection();
@@ -36,6 +41,11 @@ export function PlanViewer({ level, activity, onChangeActivity }) {
 
   const startBrowsing = () => startActivity(BROWSING);
 
+  function cancelDrawing() {
+    discardDraft();
+    startBrowsing();
+  }
+
   function openObservation(observationId, params) {
     startBrowsing();
     navigation.navigate('Observation', { assignmentId: assignment.id, observationId, ...params });
@@ -43,7 +53,7 @@ export function PlanViewer({ level, activity, onChangeActivity }) {
 
   function addObservation(placement) {
     playPinHaptic();
-    openObservation(createUuid(), { placement, similarToId: similarPin?.id });
+    openObservation(draftId ?? createUuid(), { placement, similarToId: similarPin?.id });
   }
 
   const placePin = (point) => addObservation(createPlacement(floorPlan.id, point));
@@ -60,7 +70,7 @@ export function PlanViewer({ level, activity, onChangeActivity }) {
         <DrawingHeader
           title={`Draw on ${floorPlan.levelLabel}`}
           editor={editor}
-          onCancel={startBrowsing}
+          onCancel={cancelDrawing}
           onSave={() => addObservation(createDrawingPlacement(floorPlan.id, editor.shapes))}
         />
       ) : (
@@ -84,7 +94,7 @@ export function PlanViewer({ level, activity, onChangeActivity }) {
             pinCount={marks.pins.length}
             selection={selection}
             onOpen={openObservation}
-            onDraw={() => startActivity({ mode: 'drawing' })}
+            onDraw={() => startActivity({ mode: 'drawing', draftId: createUuid() })}
             onPin={(pin) => startActivity({ mode: 'placing', similarPin: pin })}
           />
         )}
