@@ -1,4 +1,6 @@
+import { createEmptyContent } from '../domain/observationContent.js';
 import { formatTimestamp } from '../domain/timestamps.js';
+import { getLatestTemplate } from './templates.js';
 
 export function getDraft(database, observationId) {
   return database.selectFirst('SELECT * FROM drafts WHERE observation_id = $observationId', {
@@ -17,24 +19,35 @@ export function listDraftSummaries(database) {
   );
 }
 
+function upsertDraft(transaction, { observationId, assignmentId, isNew, content, nowMs }) {
+  return transaction.execute(
+    `INSERT OR REPLACE INTO drafts (observation_id, assignment_id, is_new, content_json, updated_at)
+     SELECT $observationId, id, $isNew, $content, $now FROM assignments
+     WHERE id = $assignmentId AND $isNew <> EXISTS (
+       SELECT 1 FROM observations WHERE id = $observationId AND deleted_at IS NULL)`,
+    { observationId, assignmentId, isNew: Number(isNew), content, now: formatTimestamp(nowMs) },
+  );
+}
+
 /**
  * Stores the form's unvalidated content. A write that arrives after the observation was saved
  * (`isNew`) or deleted (not `isNew`), or after its assignment was deleted, is ignored.
  * With `isSilent` the subscribers are not told, so lists of drafts are stale until the next write.
  */
-export function saveDraft(
-  database,
-  { observationId, assignmentId, isNew, content, nowMs, isSilent = false },
-) {
+export function saveDraft(database, { isSilent = false, ...draft }) {
   return database.write(isSilent ? [] : ['drafts'], (transaction) =>
-    transaction.execute(
-      `INSERT OR REPLACE INTO drafts (observation_id, assignment_id, is_new, content_json, updated_at)
-       SELECT $observationId, id, $isNew, $content, $now FROM assignments
-       WHERE id = $assignmentId AND $isNew <> EXISTS (
-         SELECT 1 FROM observations WHERE id = $observationId AND deleted_at IS NULL)`,
-      { observationId, assignmentId, isNew: Number(isNew), content, now: formatTimestamp(nowMs) },
-    ),
+    upsertDraft(transaction, draft),
   );
+}
+
+/** Stores the draft of a new observation that has a `placement` and no other content yet. */
+export function savePlacementDraft(database, { templateId, placement, ...draft }) {
+  return database.write(['drafts'], async (transaction) => {
+    const template = await getLatestTemplate(transaction, templateId);
+    if (!template) return;
+    const content = { ...createEmptyContent(template), ...placement };
+    await upsertDraft(transaction, { ...draft, isNew: true, content });
+  });
 }
 
 /** Photos are deleted only with the draft of an observation that was never saved. */

@@ -13,6 +13,12 @@ export function saveDraft(draft) {
     drafts.saveDraft(database, { ...draft, nowMs: services.getNowMs() });
 }
 
+/** Takes `{ assignmentId, observationId, templateId, placement }`. */
+export function savePlacementDraft(draft) {
+  return (dispatch, getState, { database, services }) =>
+    drafts.savePlacementDraft(database, { ...draft, nowMs: services.getNowMs() });
+}
+
 export function discardDraft(observationId) {
   return (dispatch, getState, { database }) => drafts.discardDraft(database, observationId);
 }

@@ -36,7 +36,9 @@ const CARET_MARGIN = 48;
 
 /** `routePlacement` is set by the plan screens and replaces the stored placement. */
 export function ObservationEditor({ initialState, routePlacement, showsErrorsInitially }) {
-  const { template, content, baseContent, isSaved, isRestored } = initialState;
+  const { template, content, baseContent, isSaved } = initialState;
+  // A draft that opens with a placement was written by the plan screen a moment ago.
+  const [isRestored] = useState(initialState.isRestored && !routePlacement);
   const dispatch = useDispatch();
   const [isDeleting, setIsDeleting] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
