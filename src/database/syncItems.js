@@ -13,7 +13,8 @@ export function listFailedItems(database) {
       SELECT 'status', id, NULL, sync_error, next_attempt_at
       FROM assignments WHERE sync_state <> 'synced' AND sync_error IS NOT NULL) failed
     LEFT JOIN observations o ON o.id = failed.observation_id
-    JOIN assignments a ON a.id = coalesce(o.assignment_id, failed.id)
+    LEFT JOIN drafts d ON d.observation_id = failed.observation_id
+    JOIN assignments a ON a.id = coalesce(o.assignment_id, d.assignment_id, failed.id)
     ORDER BY a.site_name, o.number, failed.type, failed.id`);
 }
 

@@ -14,8 +14,10 @@ export const SYNC_FAILURE_MESSAGES = {
 
 function getFailureMessage(state) {
   const { isOnline, failure } = selectSync(state);
+  const { isErased, isExpired } = selectSession(state);
   if (!isOnline) return 'You are offline. Sync starts when you reconnect.';
-  if (selectSession(state).isExpired) return 'Sign in again to sync.';
+  if (isErased) return 'Your account was deleted. Nothing more can sync.';
+  if (isExpired) return 'Sign in again to sync.';
   return SYNC_FAILURE_MESSAGES[failure];
 }
 

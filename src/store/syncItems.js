@@ -6,7 +6,7 @@ const SYNCED_TABLES = ['assignments', 'observations', 'photos'];
 
 export const useUnsyncedWork = createQueryHook(
   'unsyncedWork',
-  [...SYNCED_TABLES, 'drafts'],
+  [...SYNCED_TABLES, 'drafts', 'deletion_requests'],
   countUnsyncedWork,
 );
 

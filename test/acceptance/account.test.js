@@ -122,3 +122,22 @@ test('offers to clear the phone once the account is erased', async () => {
   expect(await screen.findByText('Done')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Clear this phone' })).toBeOnTheScreen();
 });
+
+test('sign-out warns of a deletion request that has not been sent', async () => {
+  const app = await renderSignedInApp();
+  await app.goOffline();
+  await requestDeletion();
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/^Signing out removes 1 data deletion request/)).toBeOnTheScreen();
+});
+
+test('a sync requested for an erased account says why nothing syncs', async () => {
+  const app = await renderSignedInApp();
+  app.server.office.eraseAccount(app.server.user.id);
+
+  await pressButton('Sync now');
+
+  expect(await screen.findByText(/^Your account was deleted/)).toBeOnTheScreen();
+});

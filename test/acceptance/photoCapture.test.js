@@ -107,6 +107,19 @@ describe('while a photo is processed', () => {
   });
 });
 
+test('the Sync screen lists the failed resize of a draft with its reason', async () => {
+  const app = await renderAssignment();
+  app.device.failOperation('images.resizePhoto');
+  await pressButton('Add observation');
+  await takePhoto();
+  await app.restart();
+
+  await openTab('Sync');
+
+  const name = /^Photo for a draft, Harbour Point, The photo could not be prepared/;
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
 describe('a failed resize', () => {
   async function renderFailedPhoto() {
     const app = await renderObservationForm();

@@ -52,6 +52,20 @@ test('repeats a failed first download on request', async () => {
   expect(await screen.findByText('No assignments yet.')).toBeOnTheScreen();
 });
 
+test('says so when "Use another account" cannot clear the phone', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = await renderApp();
+  app.server.switches.addFault('serverError', { path: '/sync/pull' });
+  await pressButton('Sign in');
+  await screen.findByText(/^Your assignments could not be downloaded/);
+  app.device.failOperation('keyValueStore.removeItem', 1);
+
+  await pressButton('Use another account');
+
+  expect(await screen.findByText('Signing out did not work. Try again.')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
 test('sends pending work after signing in again', async () => {
   const app = await renderExpiredSession();
 

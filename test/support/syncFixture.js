@@ -7,6 +7,7 @@ export const NO_UNSYNCED_WORK = {
   photoCount: 0,
   draftPhotoCount: 0,
   statusCount: 0,
+  deletionRequestCount: 0,
   draftCount: 0,
   failedCount: 0,
 };

@@ -15,6 +15,7 @@ export function countUnsyncedWork(database) {
        WHERE NOT EXISTS (SELECT 1 FROM observations WHERE id = observation_id))
         AS draft_photo_count,
       (SELECT count(*) FROM unsynced_statuses) AS status_count,
+      (SELECT count(*) FROM deletion_requests WHERE status IS NULL) AS deletion_request_count,
       (SELECT count(*) FROM drafts) AS draft_count,
       (SELECT count(*) FROM unsynced_observations WHERE sync_state = 'error')
         + (SELECT count(*) FROM unsynced_photos WHERE sync_state = 'error')

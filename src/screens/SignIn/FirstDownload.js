@@ -5,6 +5,7 @@ import { Button } from '../../components/Button.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Text } from '../../components/Text.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useCommand } from '../../hooks/useCommand.js';
 import { retryFirstDownload, selectSession, signOut } from '../../store/session.js';
 import { SPACING } from '../../styles/tokens.js';
 
@@ -28,12 +29,13 @@ export function FirstDownloadProgress() {
 
 export function FirstDownloadFailure() {
   const dispatch = useDispatch();
+  const [runSignOut] = useCommand(signOut, 'Signing out did not work. Try again.');
   useAnnouncement(FAILURE_MESSAGE);
   return (
     <>
       <Banner icon="alert-circle-outline" tone="danger" message={FAILURE_MESSAGE} />
       <Button label="Try again" onPress={() => dispatch(retryFirstDownload())} />
-      <Button variant="plain" label="Use another account" onPress={() => dispatch(signOut())} />
+      <Button variant="plain" label="Use another account" onPress={() => runSignOut()} />
     </>
   );
 }

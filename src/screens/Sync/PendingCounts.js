@@ -3,7 +3,7 @@ import { Card } from '../../components/Card.js';
 import { IconText } from '../../components/IconText.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { Text } from '../../components/Text.js';
-import { formatCount } from '../../domain/text.js';
+import { formatCount, formatCounts } from '../../domain/text.js';
 import { SPACING } from '../../styles/tokens.js';
 
 function CountCard({ count, noun, title }) {
@@ -23,7 +23,12 @@ function CountCard({ count, noun, title }) {
 }
 
 export function PendingCounts({ unsyncedWork }) {
-  const { observationCount, photoCount, draftPhotoCount, statusCount } = unsyncedWork;
+  const { observationCount, photoCount, draftPhotoCount, statusCount, deletionRequestCount } =
+    unsyncedWork;
+  const otherChanges = formatCounts({
+    'status change': statusCount,
+    'data deletion request': deletionRequestCount,
+  });
   return (
     <>
       <SectionHeader title="Waiting to upload" />
@@ -31,11 +36,9 @@ export function PendingCounts({ unsyncedWork }) {
         <CountCard count={observationCount} noun="observation" title="Observations" />
         <CountCard count={photoCount} noun="photo" title="Photos" />
       </View>
-      {statusCount > 0 && (
+      {otherChanges !== '' && (
         <View style={styles.note}>
-          <IconText icon="flag-outline">
-            {formatCount(statusCount, 'status change')} to send
-          </IconText>
+          <IconText icon="flag-outline">{otherChanges} to send</IconText>
         </View>
       )}
       {draftPhotoCount > 0 && (

@@ -13,7 +13,7 @@ export function describeFailedItem(item, nowMs) {
   const { type, number, title, siteName, syncError, nextAttemptAt } = item;
   const titles = {
     observation: `Observation ${number}: ${title}`,
-    photo: `Photo for observation ${number}`,
+    photo: number === null ? 'Photo for a draft' : `Photo for observation ${number}`,
     status: 'Status change',
   };
   return {

@@ -17,6 +17,7 @@ function getTitle({ sync, unsyncedWork }) {
       observationCount: 0,
       photoCount: 0,
       statusCount: 0,
+      deletionRequestCount: 0,
       draftCount: 0,
       failedCount: 0,
       ...unsyncedWork,
@@ -28,12 +29,16 @@ test('says up to date when nothing is pending', () => {
   expect(getTitle({})).toBe('Up to date');
 });
 
-test.each(['observationCount', 'photoCount', 'statusCount', 'draftCount', 'failedCount'])(
-  'does not say up to date while %s is positive',
-  (countName) => {
-    expect(getTitle({ unsyncedWork: { [countName]: 1 } })).not.toBe('Up to date');
-  },
-);
+test.each([
+  'observationCount',
+  'photoCount',
+  'statusCount',
+  'deletionRequestCount',
+  'draftCount',
+  'failedCount',
+])('does not say up to date while %s is positive', (countName) => {
+  expect(getTitle({ unsyncedWork: { [countName]: 1 } })).not.toBe('Up to date');
+});
 
 test('does not say up to date after a failed plan download', () => {
   const planDownloads = { plan: { status: 'failed', fraction: 0 } };
