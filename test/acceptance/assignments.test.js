@@ -25,25 +25,19 @@ test('acceptance check 1: a new account sees the empty Assignments message', asy
   expect(screen.getByText('New work appears here after sync.')).toBeOnTheScreen();
 });
 
-test('acceptance check 2: a new assignment appears as Planned after pull to refresh', async () => {
+test('acceptance check 2: a new assignment shows as Planned after a refresh, and its plan opens offline', async () => {
   const app = await renderSignedInApp();
-  app.server.office.addAssignment({ siteName: 'Harbour Point' });
+  const imageBytes = createJpegBytes();
+  const { id: assignmentId } = app.server.office.addAssignment({ siteName: 'Harbour Point' });
+  app.server.office.addFloorPlan({ assignmentId, levelLabel: 'Level 1', imageBytes });
 
   await pullToRefresh(app);
 
   expect(await screen.findByRole('button', { name: /^Harbour Point/ })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Planned' })).toBeOnTheScreen();
-});
 
-test('acceptance check 2: the plan of a new assignment opens offline afterwards', async () => {
-  const app = await renderSignedInApp();
-  const imageBytes = createJpegBytes();
-  const { id: assignmentId } = app.server.office.addAssignment({ siteName: 'Harbour Point' });
-  app.server.office.addFloorPlan({ assignmentId, levelLabel: 'Level 1', imageBytes });
-  await pullToRefresh(app);
   await app.goOffline();
   await app.restart();
-
   await pressButton(/^Harbour Point/);
   await pressButton(/^Level 1 plan/);
 

@@ -1,13 +1,15 @@
 import { Buffer } from 'node:buffer';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createJpegBytes } from '../support/imageFixtures.js';
 import {
+  createObservationWithPhoto,
   findPhotoTile,
+  renderAssignment,
   renderObservationForm,
   returnToTabs,
   takePhoto,
 } from '../support/photoSteps.js';
-import { openTab } from '../support/renderApp.js';
+import { openTab, pressButton } from '../support/renderApp.js';
 
 const FULL_DISK_RESPONSE = { status: 507, body: JSON.stringify({ code: 'media_storage_full' }) };
 
@@ -46,4 +48,40 @@ test('an upload to a full media disk shows its reason and stays on the phone', a
 
   expect(await screen.findByText(/no space left for photos/)).toBeOnTheScreen();
   expectPhotoOnlyOnDevice(app);
+});
+
+describe('when an observation is stored but the upload of its photo gets a 500', () => {
+  async function renderFailedUpload() {
+    const app = await renderAssignment();
+    app.server.switches.addFault('serverError', { path: '/media' });
+    await createObservationWithPhoto('Loose handrail');
+    await waitFor(() => expect(app.server.requests.map(({ path }) => path)).toContain('/media'));
+    await app.waitUntilIdle();
+    await pressButton('Back');
+    return app;
+  }
+
+  test('the assignment keeps its unsynced badge', async () => {
+    await renderFailedUpload();
+
+    expect(await screen.findByText('1 unsynced')).toBeOnTheScreen();
+  });
+
+  test('Sync shows 1 pending photo', async () => {
+    const app = await renderFailedUpload();
+
+    await openTab('Sync');
+
+    expect(await screen.findByLabelText('0 pending observations')).toBeOnTheScreen();
+    expectPhotoOnlyOnDevice(app);
+  });
+
+  test('sign-out warns', async () => {
+    await renderFailedUpload();
+
+    await openTab('Account');
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^Signing out removes 1 photo from/)).toBeOnTheScreen();
+  });
 });
