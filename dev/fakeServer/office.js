@@ -1,14 +1,15 @@
 import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
+import { NO_PLACEMENT } from '../../src/domain/placement.js';
+import { addFieldDefaults } from '../seed/fieldDefaults.js';
 import { storeMedia } from './media.js';
-import { getNextFreeNumber, NO_POSITION } from './pushObservations.js';
+import { getNextFreeNumber } from './pushObservations.js';
 import { getTimestamp } from './store.js';
 
 const BLANK_PNG_BYTES = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAABAAAAAMAQAAAABDnAAsAAAADklEQVQI12P4/5+BEAIAroMX6ddQxscAAAAASUVORK5CYII=',
   'base64',
 );
-const FIELD_DEFAULTS = { required: false, options: null, min: null, max: null, maxLength: null };
 
 function createRecord(fields) {
   const createdAt = getTimestamp();
@@ -47,7 +48,7 @@ export function createOffice(store) {
       createRecord({
         name: 'General inspection',
         version,
-        fields: fields.map((field) => ({ ...FIELD_DEFAULTS, ...field })),
+        fields: fields.map(addFieldDefaults),
         ...template,
       }),
     );
@@ -109,7 +110,7 @@ export function createOffice(store) {
     deleteRecord(store.floorPlans, id);
     for (const observation of store.observations.list()) {
       if (observation.floorPlanId === id)
-        store.observations.put({ ...observation, ...NO_POSITION });
+        store.observations.put({ ...observation, ...NO_PLACEMENT });
     }
   }
 
@@ -122,7 +123,7 @@ export function createOffice(store) {
         title: 'Cracked wall tile',
         severity: 'medium',
         note: '',
-        ...NO_POSITION,
+        ...NO_PLACEMENT,
         templateId,
         templateVersion: findLatestTemplate(templateId).version,
         values: {},

@@ -1,8 +1,8 @@
-import { createRejection, judgeBatch, matchesRecord } from './pushResults.js';
+import { createRejection, processBatch, matchesRecord } from './pushResults.js';
 import { createJsonResponse } from './responses.js';
 import { findAccess, getTimestamp } from './store.js';
 
-function judgeStatusChange(store, user, sent) {
+function processStatusChange(store, user, sent) {
   const { id } = sent;
   const access = findAccess(store, user, id);
   if (!access) return createRejection(sent, 'unknown_assignment');
@@ -20,8 +20,8 @@ function judgeStatusChange(store, user, sent) {
 }
 
 export function pushAssignmentStatuses({ store, user, body: { assignments } }) {
-  const results = judgeBatch(assignments, 'AssignmentStatusChange', (sent) =>
-    judgeStatusChange(store, user, sent),
+  const results = processBatch(assignments, 'AssignmentStatusChange', (sent) =>
+    processStatusChange(store, user, sent),
   );
   return createJsonResponse({ results });
 }

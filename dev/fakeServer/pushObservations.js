@@ -1,8 +1,7 @@
-import { createRejection, judgeBatch, storeLastWrite } from './pushResults.js';
+import { NO_PLACEMENT } from '../../src/domain/placement.js';
+import { createRejection, processBatch, storeLastWrite } from './pushResults.js';
 import { createJsonResponse } from './responses.js';
 import { findAccess, getTemplateKey } from './store.js';
-
-export const NO_POSITION = { floorPlanId: null, pinX: null, pinY: null, drawing: null };
 
 function listTakenNumbers(store, assignmentId) {
   return [...store.observations.list(), ...store.reservedNumbers.values()]
@@ -43,12 +42,16 @@ function applyServerFields(store, user, sent) {
     sent.floorPlanId && store.floorPlans.get(sent.floorPlanId)?.deletedAt !== null;
   return {
     ...sent,
-    ...{ number, authorId, createdAt, templateId, templateVersion },
-    ...(hasLostPlan && NO_POSITION),
+    number,
+    authorId,
+    createdAt,
+    templateId,
+    templateVersion,
+    ...(hasLostPlan && NO_PLACEMENT),
   };
 }
 
-function judgeObservation(store, user, sent) {
+function processObservation(store, user, sent) {
   const { id, assignmentId } = sent;
   const access = findAccess(store, user, assignmentId);
   const reason = findRejectionReason(store, user, sent, access);
@@ -63,8 +66,8 @@ function judgeObservation(store, user, sent) {
 }
 
 export function pushObservations({ store, user, body: { observations } }) {
-  const results = judgeBatch(observations, 'Observation', (sent) =>
-    judgeObservation(store, user, sent),
+  const results = processBatch(observations, 'Observation', (sent) =>
+    processObservation(store, user, sent),
   );
 
   const offeredNumbers = new Map();

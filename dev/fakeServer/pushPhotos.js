@@ -1,4 +1,4 @@
-import { createRejection, judgeBatch, storeLastWrite } from './pushResults.js';
+import { createRejection, processBatch, storeLastWrite } from './pushResults.js';
 import { createJsonResponse } from './responses.js';
 import { findAccess } from './store.js';
 
@@ -22,7 +22,7 @@ function findRejectionReason(store, user, sent) {
   return !existing && isAtLimit ? 'too_many_photos' : null;
 }
 
-function judgePhoto(store, user, sent) {
+function processPhoto(store, user, sent) {
   const observation = store.observations.get(sent.observationId);
   const access = observation && findAccess(store, user, observation.assignmentId);
   if (!observation && sent.deletedAt) return { id: sent.id, status: 'deleted' };
@@ -40,6 +40,6 @@ function judgePhoto(store, user, sent) {
 }
 
 export function pushPhotos({ store, user, body: { photos } }) {
-  const results = judgeBatch(photos, 'Photo', (sent) => judgePhoto(store, user, sent));
+  const results = processBatch(photos, 'Photo', (sent) => processPhoto(store, user, sent));
   return createJsonResponse({ results });
 }

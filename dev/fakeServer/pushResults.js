@@ -46,8 +46,8 @@ function findContentViolation({ title, pinX, pinY, drawing }) {
   return hasMalformedShape ? 'a line or rect must have 2 points' : null;
 }
 
-/** Calls `judgeRecord` for each valid record of a batch, and rejects the others. */
-export function judgeBatch(records, schemaName, judgeRecord) {
+/** Calls `processRecord` for each valid record of a batch, and rejects the others. */
+export function processBatch(records, schemaName, processRecord) {
   if (!Array.isArray(records) || records.length > MAX_RECORD_COUNT) {
     const detail = `A push must be an array of at most ${MAX_RECORD_COUNT} records`;
     throw new ApiError(400, 'invalid_request', detail);
@@ -62,7 +62,7 @@ export function judgeBatch(records, schemaName, judgeRecord) {
     seenIds.add(record.id);
 
     const fields = getSchemaFields(schemaName).filter((field) => field in record);
-    return judgeRecord(Object.fromEntries(fields.map((field) => [field, record[field]])));
+    return processRecord(Object.fromEntries(fields.map((field) => [field, record[field]])));
   });
 }
 

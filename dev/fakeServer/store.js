@@ -17,7 +17,7 @@ function createTable(advanceClock, getKey = (record) => record.id) {
   };
 }
 
-export const getAccessKey = ({ userId, assignmentId }) => `${userId}/${assignmentId}`;
+const getAccessKey = ({ userId, assignmentId }) => `${userId}/${assignmentId}`;
 export const getTemplateKey = ({ id, version }) => `${id}/${version}`;
 export const getTimestamp = () => new Date().toISOString();
 

@@ -48,11 +48,6 @@ export async function createPreviewFiles() {
     await writeBlob(path, await response.blob());
   }
 
-  async function move(fromPath, toPath) {
-    await writeBlob(toPath, readBlob(fromPath));
-    await remove(fromPath);
-  }
-
   async function list(directory) {
     const getChildName = (path) => path.slice(directory.length + 1).split('/')[0];
     return [...new Set(getPathsUnder(directory).map(getChildName))];
@@ -89,7 +84,6 @@ export async function createPreviewFiles() {
     getFreeBytes: async () =>
       Number(localStorage.getItem(SETTING_KEYS.freeBytes) ?? DEFAULT_FREE_BYTES),
     importFile,
-    move,
     remove,
     list,
     upload,

@@ -26,7 +26,7 @@ async function readFreePort(name, defaultPort, host) {
 }
 
 /** The sign-in redirect URIs of a development build, of the browser preview and of Expo Go. */
-export function listRedirectUris(previewPort, addresses) {
+function listRedirectUris(previewPort, addresses) {
   return [
     'floornote://auth',
     `http://localhost:${previewPort}/auth`,

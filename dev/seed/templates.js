@@ -1,11 +1,4 @@
-const createField = (field) => ({
-  required: false,
-  options: null,
-  min: null,
-  max: null,
-  maxLength: null,
-  ...field,
-});
+import { addFieldDefaults } from './fieldDefaults.js';
 
 export const FIRE_SAFETY_TEMPLATE = {
   name: 'Fire safety inspection',
@@ -33,7 +26,7 @@ export const FIRE_SAFETY_TEMPLATE = {
     { key: 'isOnEscapeRoute', label: 'On an escape route?', type: 'boolean', required: true },
     { key: 'fixBy', label: 'Fix by', type: 'date' },
     { key: 'assetTag', label: 'Asset tag', type: 'text', maxLength: 20 },
-  ].map(createField),
+  ].map(addFieldDefaults),
 };
 
 export const CONDITION_TEMPLATE = {
@@ -54,7 +47,7 @@ export const CONDITION_TEMPLATE = {
       options: ['Decorator', 'Electrician', 'Joiner', 'Plumber', 'Roofer'],
     },
     { key: 'action', label: 'Recommended action', type: 'text', maxLength: 200 },
-  ].map(createField),
+  ].map(addFieldDefaults),
 };
 
 export const TEMPLATES = [FIRE_SAFETY_TEMPLATE, CONDITION_TEMPLATE];

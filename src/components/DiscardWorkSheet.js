@@ -3,7 +3,7 @@ import { describeUnsyncedWork } from '../domain/unsyncedWork.js';
 import { ConfirmationSheet } from './ConfirmationSheet.js';
 
 /**
- * The two confirmations before a wipe that loses `unsyncedWork` (R9). The first has `title`, `message`
+ * The two confirmations before a wipe that loses `unsyncedWork`. The first has `title`, `message`
  * and `safeAction`; the second names what is lost and calls `onDiscard`. `noWorkStep` holds
  * the ConfirmationSheet props to show instead while there is nothing to lose.
  */

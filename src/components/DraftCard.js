@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatDraftTitle } from '../domain/draftTitle.js';
 import { ItemCard } from './ItemCard.js';
 
 /** One row of `useDraftSummaries`. Opens the form, which restores the draft. */
@@ -10,7 +11,7 @@ export function DraftCard({ draft, context, style }) {
     <ItemCard
       icon="create-outline"
       tone="warning"
-      title={title?.trim() || 'Untitled observation'}
+      title={formatDraftTitle(title)}
       lines={[[kind, context].filter(Boolean).join(' · ')]}
       onPress={() => navigation.navigate('Observation', { assignmentId, observationId })}
       style={style}

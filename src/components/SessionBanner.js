@@ -11,7 +11,7 @@ function getExpiryMessage({ isAuthorizing, signInFailure }) {
   return 'Your sign-in has expired. Your work is safe on this phone.';
 }
 
-/** Prompts for sign-in once the session has expired and the phone is online (R9). */
+/** Prompts for sign-in once the session has expired and the phone is online. */
 export function SessionBanner() {
   const dispatch = useDispatch();
   const session = useSelector(selectSession);

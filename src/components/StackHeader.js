@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../styles/tokens.js';
+import { HeaderTitle } from './HeaderTitle.js';
 import { IconButton } from './IconButton.js';
-import { Text } from './Text.js';
 
 /** The header of a stacked screen. `children` replace `title` and `subtitle`. */
 export function StackHeader({ title, subtitle, trailing, style, children }) {
@@ -12,16 +12,7 @@ export function StackHeader({ title, subtitle, trailing, style, children }) {
       <IconButton icon="chevron-back" size={26} label="Back" onPress={() => navigation.goBack()} />
       <View style={styles.titles}>
         {children}
-        {title && (
-          <Text variant="rowTitle" role="heading" numberOfLines={1}>
-            {title}
-          </Text>
-        )}
-        {subtitle && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
+        {title && <HeaderTitle title={title} subtitle={subtitle} />}
       </View>
       {trailing}
     </View>

@@ -1,5 +1,5 @@
 import { getStatusFields } from '../domain/assignmentStatus.js';
-import { SET_PENDING } from './syncState.js';
+import { SET_PENDING } from './sqlFragments.js';
 
 const MAX_COVER_PIN_COUNT = 8;
 

@@ -12,10 +12,11 @@ function bindParameters(sql, parameters) {
   return bindings;
 }
 
+export const getPropertyName = (column) =>
+  column.replace(/_json$/, '').replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
+
 function describeColumn(column) {
-  const property = column
-    .replace(/_json$/, '')
-    .replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
+  const property = getPropertyName(column);
   if (column.endsWith('_json')) return { column, property, parse: JSON.parse };
   if (column.startsWith('is_')) return { column, property, parse: Boolean };
   return { column, property, parse: (value) => value };

@@ -50,18 +50,20 @@ export function savePlacementDraft(database, { templateId, placement, ...draft }
   });
 }
 
+export function deleteDraftRow(transaction, observationId) {
+  return transaction.execute('DELETE FROM drafts WHERE observation_id = $observationId', {
+    observationId,
+  });
+}
+
 /** Photos are deleted only with the draft of an observation that was never saved. */
 export function discardDraft(database, observationId) {
   return database.write(['drafts', 'photos'], async (transaction) => {
-    const parameters = { observationId };
-    await transaction.execute(
-      'DELETE FROM drafts WHERE observation_id = $observationId',
-      parameters,
-    );
+    await deleteDraftRow(transaction, observationId);
     await transaction.execute(
       `DELETE FROM photos WHERE observation_id = $observationId
          AND NOT EXISTS (SELECT 1 FROM observations WHERE id = $observationId)`,
-      parameters,
+      { observationId },
     );
   });
 }

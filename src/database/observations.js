@@ -1,8 +1,9 @@
-import { NO_PLACEMENT } from '../domain/observationContent.js';
+import { NO_PLACEMENT } from '../domain/placement.js';
 import { formatTimestamp, getNextTimestamp } from '../domain/timestamps.js';
 import { getAssignment, writeAssignmentStatus } from './assignments.js';
+import { deleteDraftRow } from './drafts.js';
 import { getFloorPlan } from './floorPlans.js';
-import { SET_PENDING } from './syncState.js';
+import { SET_PENDING } from './sqlFragments.js';
 
 const RECENT_OBSERVATION_COUNT = 200;
 
@@ -52,7 +53,7 @@ export async function listRecentTitles(database, assignmentId) {
 }
 
 /** Numbers of deleted observations stay reserved. */
-export async function getNextObservationNumber(database, assignmentId) {
+async function getNextObservationNumber(database, assignmentId) {
   const { maxNumber } = await database.selectFirst(
     `SELECT coalesce(max(number), 0) AS max_number FROM (
        SELECT number FROM observations WHERE assignment_id = $assignmentId
@@ -72,12 +73,6 @@ export async function getDisplayedNumber(database, { assignmentId, observationId
 async function dropMissingPlan(transaction, content) {
   const floorPlan = await getFloorPlan(transaction, content.floorPlanId);
   return floorPlan ? content : { ...content, ...NO_PLACEMENT };
-}
-
-function deleteDraftRow(transaction, observationId) {
-  return transaction.execute('DELETE FROM drafts WHERE observation_id = $observationId', {
-    observationId,
-  });
 }
 
 /**

@@ -1,6 +1,6 @@
 import { MAX_PHOTO_COUNT } from '../domain/limits.js';
 import { formatTimestamp, getNextTimestamp } from '../domain/timestamps.js';
-import { SET_PENDING } from './syncState.js';
+import { SET_PENDING } from './sqlFragments.js';
 
 export function getPhoto(database, photoId) {
   return database.selectFirst('SELECT * FROM photos WHERE id = $photoId AND deleted_at IS NULL', {

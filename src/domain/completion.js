@@ -1,7 +1,7 @@
 import { validateObservation } from './validation.js';
 
 /**
- * Returns the reasons why an assignment cannot be marked complete (R6), or none. A draft blocks too:
+ * Returns the reasons why an assignment cannot be marked complete, or none. A draft blocks too:
  * a completed assignment is read-only, so the draft could no longer be saved.
  */
 export function getCompletionBlockers({ observations, templates, drafts }) {

@@ -7,7 +7,7 @@ import {
 } from './drawing.js';
 import { MAX_DRAWING_POINT_COUNT, MAX_SHAPE_COUNT } from './limits.js';
 
-const SEEDED = { seed: 3 };
+const PROPERTY_OPTIONS = { seed: 3 };
 const FRAME = { x: 100, y: 200, width: 1000, height: 500 };
 const RED = '#DC2626';
 
@@ -38,7 +38,7 @@ test('clamps every stroke to the image', () => {
     fc.pre(shape !== null);
     return shape.points.flat().every((value) => value >= 0 && value <= 1);
   });
-  fc.assert(property, SEEDED);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('ignores a stroke that is too short to see', () => {

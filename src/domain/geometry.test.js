@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { getBoundingRect, intersectRects, normalizePoint, projectPoint } from './geometry.js';
 
-const SEEDED = { seed: 1 };
+const PROPERTY_OPTIONS = { seed: 1 };
 const createNumber = (min, max) => fc.double({ min, max, noNaN: true });
 const frames = fc.record({
   x: createNumber(-30_000, 1000),
@@ -21,14 +21,14 @@ test('returns a normalised point to within 0.05 screen px of where it was touche
     expect(x).toBeCloseTo(touchedPoint[0], 1);
     expect(y).toBeCloseTo(touchedPoint[1], 1);
   });
-  fc.assert(property, SEEDED);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('normalises any screen point to the range 0 to 1', () => {
   const property = fc.property(frames, screenPoints, (frame, screenPoint) =>
     normalizePoint(screenPoint, frame).every((value) => value >= 0 && value <= 1),
   );
-  fc.assert(property, SEEDED);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('bounds points that are given in any order', () => {

@@ -1,15 +1,10 @@
 import { ANSWER_TYPES, getAnswer, getAnswerName } from './answerTypes.js';
+import { NO_PLACEMENT } from './placement.js';
 import { cleanText } from './textInput.js';
 import { validateAnswer } from './validation.js';
 
 // Content is the part of an observation that the inspector edits. The form holds it as flat
 // `inputs` by field name, and a separate placement.
-
-export const NO_PLACEMENT = { floorPlanId: null, pinX: null, pinY: null, drawing: null };
-
-export function getPlacement({ floorPlanId, pinX, pinY, drawing }) {
-  return { floorPlanId, pinX, pinY, drawing };
-}
 
 export function createEmptyContent(template) {
   return {

@@ -3,7 +3,7 @@ import { projectPoint } from './geometry.js';
 import { findTouchedGroup, getPinPoint, groupPins } from './pinGroups.js';
 import { SEVERITIES } from './severity.js';
 
-const SEEDED = { seed: 5, numRuns: 50 };
+const PROPERTY_OPTIONS = { seed: 5, numRuns: 50 };
 const LAYOUT = { fittedWidth: 400, fittedHeight: 300 };
 const FRAME = { x: 0, y: 0, width: 400, height: 300 };
 
@@ -41,7 +41,7 @@ test('puts every pin into exactly one group', () => {
 
     expect(numbers.sort((first, second) => first - second)).toEqual(pins.map((pin) => pin.number));
   });
-  fc.assert(property, SEEDED);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('reaches every group by a touch on the middle of its pin', () => {
@@ -52,7 +52,7 @@ test('reaches every group by a touch on the middle of its pin', () => {
       return findTouchedGroup(groups, [x, y - 22], FRAME) === group;
     });
   });
-  fc.assert(property, SEEDED);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('shows 500 pins on a fitted plan as at most 40 groups', () => {
@@ -60,7 +60,7 @@ test('shows 500 pins on a fitted plan as at most 40 groups', () => {
     createPinLists(500, 500),
     (pins) => groupFittedPins(pins).length <= 40,
   );
-  fc.assert(property, SEEDED);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('shows overlapping pins as the newest of them', () => {

@@ -2,6 +2,12 @@ import { getDrawingCenter } from './drawing.js';
 
 // A placement is the position of an observation: `{ floorPlanId, pinX, pinY, drawing }`.
 
+export const NO_PLACEMENT = { floorPlanId: null, pinX: null, pinY: null, drawing: null };
+
+export function getPlacement({ floorPlanId, pinX, pinY, drawing }) {
+  return { floorPlanId, pinX, pinY, drawing };
+}
+
 export function createPlacement(floorPlanId, [pinX, pinY], drawing = null) {
   return { floorPlanId, pinX, pinY, drawing };
 }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { listVisibleTiles, MAX_MOUNTED_TILE_COUNT } from './planTiles.js';
 
-const SEEDED = { seed: 4 };
+const PROPERTY_OPTIONS = { seed: 4 };
 const VIEWPORT_SIZE = { width: 390, height: 700 };
 const TILE_GRID = {
   widthPx: 9672,
@@ -59,7 +59,7 @@ test('covers the view with tiles before the overview image is magnified 1.5 time
     expect(tiles.at(-1).x + tiles.at(-1).width).toBeGreaterThanOrEqual(Math.floor(right));
     expect(tiles.at(-1).y + tiles.at(-1).height).toBeGreaterThanOrEqual(Math.floor(bottom));
   });
-  fc.assert(property, SEEDED);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('never lists more tiles than fit the memory budget', () => {
@@ -67,5 +67,5 @@ test('never lists more tiles than fit the memory budget', () => {
     createViews(0.04),
     (view) => listTiles(view).length <= MAX_MOUNTED_TILE_COUNT,
   );
-  fc.assert(property, SEEDED);
+  fc.assert(property, PROPERTY_OPTIONS);
 });

@@ -2,7 +2,7 @@
 const BASE_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
 
 /** Removes differences of case, accents and apostrophes, which keyboards type in several ways. */
-export function normalizeSearchText(text) {
+function normalizeSearchText(text) {
   return text
     .toLowerCase()
     .normalize('NFD')

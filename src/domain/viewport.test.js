@@ -10,7 +10,7 @@ import {
   zoomBy,
 } from './viewport.js';
 
-const SEEDED = { seed: 2 };
+const PROPERTY_OPTIONS = { seed: 2 };
 const TOLERANCE_PX = 1e-6;
 const PHONE_OPTIONS = {
   size: { width: 390, height: 700 },
@@ -40,7 +40,7 @@ test('fits the whole image into the viewport', () => {
     const { x, y, width, height } = getFrame(layout.fittedTransform, layout);
     return x >= 0 && y >= 0 && x + width <= layout.width && y + height <= layout.height;
   });
-  fc.assert(property, SEEDED);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('sizes the fitted image in whole device pixels', () => {
@@ -54,7 +54,7 @@ test('can centre every point of the image, including its corners', () => {
     const frame = getFrame(centerPoint(focus, layout), layout);
     return getDistance(projectPoint(focus.point, frame), layout.center) < TOLERANCE_PX;
   });
-  fc.assert(property, SEEDED);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('keeps the point under the fingers in position while zooming in', () => {
@@ -75,7 +75,7 @@ test('keeps the point under the fingers in position while zooming in', () => {
       return getDistance(projectPoint(point, frame), focalPoint) < TOLERANCE_PX;
     },
   );
-  fc.assert(property, SEEDED);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('limits the zoom to the range from fitted to maxZoom', () => {
@@ -83,7 +83,7 @@ test('limits the zoom to the range from fitted to maxZoom', () => {
     const { zoom } = zoomBy(layout.fittedTransform, factor, layout.center, layout);
     return zoom >= 1 && zoom <= layout.maxZoom;
   });
-  fc.assert(property, SEEDED);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('keeps the centre on the image however far it is dragged', () => {
@@ -91,7 +91,7 @@ test('keeps the centre on the image however far it is dragged', () => {
     const frame = getFrame(panBy(centerPoint(focus, layout), delta, layout), layout);
     return containsPoint(expandRect(frame, TOLERANCE_PX), layout.center);
   });
-  fc.assert(property, SEEDED);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 describe('without canCenterEdges', () => {

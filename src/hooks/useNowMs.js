@@ -7,9 +7,9 @@ export function useNowMs(intervalMs = 60_000) {
   const [nowMs, setNowMs] = useState(getNowMs);
 
   useEffect(() => {
-    const refresh = () => setNowMs(getNowMs());
-    const timer = setInterval(refresh, intervalMs);
-    const unsubscribe = appState.subscribe(refresh);
+    const updateTime = () => setNowMs(getNowMs());
+    const timer = setInterval(updateTime, intervalMs);
+    const unsubscribe = appState.subscribe(updateTime);
     return () => {
       clearInterval(timer);
       unsubscribe();

@@ -62,7 +62,7 @@ beforeEach(async () => {
 afterEach(() => device.dispose());
 
 describe('addPhoto', () => {
-  it('attaches the photo as pending before it is resized', async () => {
+  test('attaches the photo as pending before it is resized', async () => {
     suspendResize();
 
     await expect(addPhoto()).resolves.toBe(true);
@@ -70,7 +70,7 @@ describe('addPhoto', () => {
     expect(await getPhotos()).toMatchObject([{ isProcessing: true, syncState: 'pending' }]);
   });
 
-  it('refuses the 21st photo, also when the captures overlap', async () => {
+  test('refuses the 21st photo, also when the captures overlap', async () => {
     const results = await Promise.all(Array.from({ length: 21 }, () => addPhoto()));
 
     expect(results.filter(Boolean)).toHaveLength(20);
@@ -78,13 +78,13 @@ describe('addPhoto', () => {
     expect(listRetainedPaths()).toHaveLength(20);
   });
 
-  it('keeps no file for an observation that does not exist', async () => {
+  test('keeps no file for an observation that does not exist', async () => {
     await expect(addPhoto({ observationId: 'deleted-observation' })).resolves.toBe(false);
 
     expect(device.disk.listPaths()).toEqual([]);
   });
 
-  it('stores no row when the file cannot be written', async () => {
+  test('stores no row when the file cannot be written', async () => {
     device.failOperation('files.importFile');
 
     await expect(addPhoto()).rejects.toThrow('files.importFile');
@@ -92,7 +92,7 @@ describe('addPhoto', () => {
     expect(await getPhotos()).toEqual([]);
   });
 
-  it('keeps no file when the row cannot be written', async () => {
+  test('keeps no file when the row cannot be written', async () => {
     device.sqlite.interceptStatements((sql) => {
       if (sql.includes('INSERT INTO photos')) throw new Error('database or disk is full');
     });
@@ -104,7 +104,7 @@ describe('addPhoto', () => {
 });
 
 describe('processing', () => {
-  it('resizes to a longest edge of 2048 px at quality 0.8', async () => {
+  test('resizes to a longest edge of 2048 px at quality 0.8', async () => {
     const resizePhoto = jest.spyOn(device.services.images, 'resizePhoto');
 
     await addPhoto({ width: 4032, height: 3024 });
@@ -113,7 +113,7 @@ describe('processing', () => {
     expect(resizePhoto).toHaveBeenCalledWith(expect.any(String), { maxEdgePx: 2048, quality: 0.8 });
   });
 
-  it('keeps only the resized file', async () => {
+  test('keeps only the resized file', async () => {
     await addPhoto();
 
     const { localPath } = await waitForPhoto({ isProcessing: false });
@@ -121,7 +121,7 @@ describe('processing', () => {
     expect(listRetainedPaths()).toEqual([localPath]);
   });
 
-  it('requests a sync once the photo can be uploaded', async () => {
+  test('requests a sync once the photo can be uploaded', async () => {
     const resize = suspendResize();
     await addPhoto();
     await resize.waitForCall();
@@ -132,7 +132,7 @@ describe('processing', () => {
     await waitFor(() => expect(sync.requestSync).toHaveBeenCalled());
   });
 
-  it('resizes one photo at a time', async () => {
+  test('resizes one photo at a time', async () => {
     const resize = suspendResize();
     await addPhoto();
     await addPhoto();
@@ -144,7 +144,7 @@ describe('processing', () => {
     await waitFor(() => expect(resize.spy).toHaveBeenCalledTimes(2));
   });
 
-  it.each([
+  test.each([
     ['the photo is deleted', ({ id }) => deletePhoto(database, { id, nowMs: Date.now() })],
     ['its draft is discarded', () => discardDraft(database, OBSERVATION_ID)],
   ])('keeps no file if %s during the resize', async (description, removePhoto) => {
@@ -167,14 +167,14 @@ describe('a failed resize', () => {
     await waitForPhoto({ syncState: 'error' });
   });
 
-  it('keeps the original and gives a reason', async () => {
+  test('keeps the original and gives a reason', async () => {
     const [{ localPath, syncError }] = await getPhotos();
 
     expect(listRetainedPaths()).toEqual([localPath]);
     expect(syncError).toMatch(/could not be prepared/);
   });
 
-  it('does not block the next photo', async () => {
+  test('does not block the next photo', async () => {
     device.shiftClock(1000);
     await addPhoto();
 
@@ -183,13 +183,13 @@ describe('a failed resize', () => {
     });
   });
 
-  it('is repeated when the photo becomes pending again', async () => {
+  test('is repeated when the photo becomes pending again', async () => {
     await requeueUnprocessedPhotos(database);
 
     await waitForPhoto({ isProcessing: false, syncState: 'pending', syncError: null });
   });
 
-  it('is repeated at the next launch', async () => {
+  test('is repeated at the next launch', async () => {
     await restartLibrary();
 
     await waitForPhoto({ isProcessing: false, syncState: 'pending' });
@@ -197,7 +197,7 @@ describe('a failed resize', () => {
 });
 
 describe('resumeProcessing', () => {
-  it('resizes a photo after a kill during its resize and the loss of the cache', async () => {
+  test('resizes a photo after a kill during its resize and the loss of the cache', async () => {
     const resize = suspendResize();
     await addPhoto();
     await resize.waitForCall();
@@ -208,7 +208,7 @@ describe('resumeProcessing', () => {
     await waitForPhoto({ isProcessing: false, heightPx: 2048 });
   });
 
-  it('keeps one file after a kill between writing the resized file and its row', async () => {
+  test('keeps one file after a kill between writing the resized file and its row', async () => {
     const resize = suspendResize();
     await addPhoto();
     const fileImport = suspendOperation(device.services.files, 'importFile');
@@ -221,7 +221,7 @@ describe('resumeProcessing', () => {
     expect(listRetainedPaths()).toEqual([localPath]);
   });
 
-  it('removes an original whose row was never written', async () => {
+  test('removes an original whose row was never written', async () => {
     const fileImport = suspendOperation(device.services.files, 'importFile');
     addPhoto();
     await fileImport.waitForCall();
@@ -232,7 +232,7 @@ describe('resumeProcessing', () => {
     expect(device.disk.listPaths()).toEqual([]);
   });
 
-  it('keeps the file of a capture that starts during the cleanup', async () => {
+  test('keeps the file of a capture that starts during the cleanup', async () => {
     const listing = suspendOperation(device.services.files, 'list');
     const resumed = library.resumeProcessing();
     await listing.waitForCall();

@@ -42,7 +42,6 @@ export const files = {
   getUri,
   exists,
   importFile,
-  move: (fromPath, toPath) => importFile(getUri(fromPath), toPath),
   remove,
   list,
   getFreeBytes: async () => Paths.availableDiskSpace,

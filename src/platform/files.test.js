@@ -42,19 +42,21 @@ test('leaves no partial file when an import fails', async () => {
   expect(await files.exists('photos/a.jpg')).toBe(false);
 });
 
-test('replaces the destination of a move', async () => {
+test('replaces the destination of an import', async () => {
   await addFile('photos/a.jpg', 'new');
   await addFile('photos/b.jpg', 'old');
 
-  await files.move('photos/a.jpg', 'photos/b.jpg');
+  await files.importFile(files.getUri('photos/a.jpg'), 'photos/b.jpg');
 
   expect(await readFile('photos/b.jpg')).toBe('new');
 });
 
-test('keeps the destination when the source of a move is missing', async () => {
+test('keeps the destination when the source of an import is missing', async () => {
   await addFile('photos/b.jpg', 'old');
 
-  await expect(files.move('photos/a.jpg', 'photos/b.jpg')).rejects.toThrow('does not exist');
+  await expect(files.importFile(files.getUri('photos/a.jpg'), 'photos/b.jpg')).rejects.toThrow(
+    'does not exist',
+  );
 
   expect(await readFile('photos/b.jpg')).toBe('old');
 });

@@ -1,20 +1,12 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { USER_DATA_TABLES } from '../database/sqlFragments.js';
 
 /** Caches reads of the on-device database. Each tag is a table name. */
 export const localQueries = createApi({
   reducerPath: 'localQueries',
   baseQuery: fakeBaseQuery(),
   keepUnusedDataFor: 0,
-  tagTypes: [
-    'templates',
-    'assignments',
-    'floor_plans',
-    'observations',
-    'photos',
-    'drafts',
-    'notifications',
-    'deletion_requests',
-  ],
+  tagTypes: USER_DATA_TABLES,
   endpoints: () => ({}),
 });
 

@@ -26,25 +26,3 @@ export function deletePhoto(id) {
     sync.requestSync();
   };
 }
-
-function waitUntilSyncIdle(sync) {
-  return new Promise((resolve) => {
-    const unsubscribe = sync.subscribe(resolveIfIdle);
-    resolveIfIdle(sync.getState());
-
-    function resolveIfIdle({ isSyncing }) {
-      if (isSyncing) return;
-      unsubscribe();
-      resolve();
-    }
-  });
-}
-
-export function syncAndFreeStorage() {
-  return async (dispatch, getState, { sync }) => {
-    await sync.syncNow();
-    // syncNow resolves before the uploads end, and only an uploaded photo can be removed.
-    await waitUntilSyncIdle(sync);
-    await sync.freeStorage();
-  };
-}

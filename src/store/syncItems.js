@@ -1,34 +1,31 @@
+import { PUSHED_TABLES } from '../database/sqlFragments.js';
+import { getLatestDeletionRequest } from '../database/sync/deletionRequests.js';
+import { listFailedItems } from '../database/sync/failedItems.js';
+import { deleteNotifications, listNotifications } from '../database/sync/notifications.js';
 import { countUnsyncedWork } from '../database/sync/unsyncedWork.js';
-import * as syncItems from '../database/syncItems.js';
 import { createQueryHook } from './localQueries.js';
-
-const SYNCED_TABLES = ['assignments', 'observations', 'photos'];
 
 export const useUnsyncedWork = createQueryHook(
   'unsyncedWork',
-  [...SYNCED_TABLES, 'drafts', 'deletion_requests'],
+  [...PUSHED_TABLES, 'drafts', 'deletion_requests'],
   countUnsyncedWork,
 );
 
-export const useFailedItems = createQueryHook(
-  'failedItems',
-  SYNCED_TABLES,
-  syncItems.listFailedItems,
-);
+export const useFailedItems = createQueryHook('failedItems', PUSHED_TABLES, listFailedItems);
 
 export const useNotifications = createQueryHook(
   'notifications',
   ['notifications', 'assignments', 'observations'],
-  syncItems.listNotifications,
+  listNotifications,
 );
 
 /** Returns null if no request was made. */
 export const useDeletionRequest = createQueryHook(
   'deletionRequest',
   ['deletion_requests'],
-  syncItems.getLatestDeletionRequest,
+  getLatestDeletionRequest,
 );
 
 export function dismissNotifications(ids) {
-  return (dispatch, getState, { database }) => syncItems.deleteNotifications(database, ids);
+  return (dispatch, getState, { database }) => deleteNotifications(database, ids);
 }

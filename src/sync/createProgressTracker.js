@@ -12,22 +12,22 @@ export function createProgressTracker(totalCount, reportProgress) {
     return (completedCount + activeSum) / totalCount;
   }
 
-  function report() {
+  function publishProgress() {
     reportedFraction = Math.max(reportedFraction, getFraction());
     reportProgress({ completedCount, totalCount, fraction: reportedFraction });
   }
 
   function updateTransfer(key, fraction) {
     activeFractions.set(key, fraction);
-    if (getFraction() - reportedFraction >= MIN_REPORTED_STEP) report();
+    if (getFraction() - reportedFraction >= MIN_REPORTED_STEP) publishProgress();
   }
 
   function finishTransfer(key) {
     activeFractions.delete(key);
     completedCount += 1;
-    report();
+    publishProgress();
   }
 
-  report();
+  publishProgress();
   return { updateTransfer, finishTransfer };
 }

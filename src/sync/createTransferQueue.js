@@ -13,9 +13,11 @@ export function createTransferQueue(concurrency) {
    */
   async function transferAll(items, transferItem) {
     const errors = [];
-    const admit = pLimit(concurrency);
+    const limitSubmissions = pLimit(concurrency);
     await Promise.all(
-      items.map((item) => admit(enqueue, transferItem, item).catch((error) => errors.push(error))),
+      items.map((item) =>
+        limitSubmissions(enqueue, transferItem, item).catch((error) => errors.push(error)),
+      ),
     );
     throwMostSevereError(errors);
   }

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
+import { findButton, getButton, openTab, pressButton } from '../support/controls.js';
 import { EDITED_TITLE, listLocalTitles, renderOfflineEdit } from '../support/offlineEdit.js';
-import { openTab, pressButton, renderSignedInApp } from '../support/renderApp.js';
-
-const findSignInButton = () => screen.findByRole('button', { name: 'Sign in' });
+import { renderSignedInApp } from '../support/renderApp.js';
 
 async function openSignOutWarning() {
   const app = await renderOfflineEdit();
@@ -53,7 +52,7 @@ test('the second confirmation wipes rows, files and the token', async () => {
   await pressButton('Sign out anyway');
 
   await pressButton('Delete and sign out');
-  await findSignInButton();
+  await findButton('Sign in');
 
   expect(listLocalTitles(app)).toEqual([]);
   expect(app.device.disk.listPaths('plans')).toEqual([]);
@@ -120,7 +119,7 @@ test('offers to clear the phone once the account is erased', async () => {
   await app.syncNow();
 
   expect(await screen.findByText('Done')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Clear this phone' })).toBeOnTheScreen();
+  expect(getButton('Clear this phone')).toBeOnTheScreen();
 });
 
 test('sign-out warns of a deletion request that has not been sent', async () => {

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import {
-  openNewForm,
-  renderAssignment,
-  TITLE_LABEL,
-  waitUntilFormCloses,
-} from '../support/observationForm.js';
-import { pressButton, typeText } from '../support/renderApp.js';
+import { renderAssignment } from '../support/assignmentSteps.js';
+import { findButton, getButton, pressButton, typeText } from '../support/controls.js';
+import { leaveForm, openNewForm, TITLE_LABEL } from '../support/formSteps.js';
 
 const REQUIRED_FIELD = { key: 'room', label: 'Room', type: 'text', required: true };
 const OBSERVATIONS = [
@@ -26,9 +22,7 @@ async function getServerStatus(app) {
 async function keepNewDraft(title) {
   await openNewForm();
   await typeText(TITLE_LABEL, title);
-  await pressButton('Back');
-  await pressButton('Keep draft');
-  await waitUntilFormCloses();
+  await leaveForm('Keep draft');
 }
 
 test('acceptance check 9: Mark complete without observations is blocked with a reason', async () => {
@@ -45,7 +39,7 @@ test('Start inspection moves a planned assignment to in progress', async () => {
 
   await pressButton('Start inspection');
 
-  expect(await screen.findByRole('button', { name: 'Mark complete' })).toBeOnTheScreen();
+  expect(await findButton('Mark complete')).toBeOnTheScreen();
   expect(await getServerStatus(app)).toBe('in_progress');
 });
 
@@ -84,7 +78,7 @@ test('a blocked completion leads to the draft', async () => {
 test('a completed assignment offers no way to add an observation', async () => {
   await renderAssignment({ status: 'completed', observations: OBSERVATIONS });
 
-  await screen.findByRole('button', { name: 'Reopen' });
+  await findButton('Reopen');
 
   expect(screen.queryByRole('button', { name: 'Add observation' })).toBeNull();
 });
@@ -94,7 +88,7 @@ test('Reopen moves a completed assignment back to in progress', async () => {
 
   await pressButton('Reopen');
 
-  expect(await screen.findByRole('button', { name: 'Add observation' })).toBeOnTheScreen();
+  expect(await findButton('Add observation')).toBeOnTheScreen();
   expect(await getServerStatus(app)).toBe('in_progress');
 });
 
@@ -124,7 +118,7 @@ test('keeps a reassigned assignment while it has a draft', async () => {
   await app.syncNow();
 
   expect(await screen.findByText(/^This is no longer assigned to you/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Damp patch, Unsaved draft/ })).toBeOnTheScreen();
+  expect(getButton(/^Damp patch, Unsaved draft/)).toBeOnTheScreen();
 });
 
 test('says so when the office deletes the open assignment', async () => {

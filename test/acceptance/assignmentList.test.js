@@ -1,17 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { format, subDays } from 'date-fns';
-import {
-  openNewForm,
-  TITLE_LABEL,
-  waitForDraft,
-  waitUntilFormCloses,
-} from '../support/observationForm.js';
-import {
-  createTestServer,
-  pressButton,
-  renderSignedInApp,
-  typeText,
-} from '../support/renderApp.js';
+import { openAssignment } from '../support/assignmentSteps.js';
+import { findButton, pressButton, typeText } from '../support/controls.js';
+import { openNewForm, saveForm, TITLE_LABEL, waitForDraft } from '../support/formSteps.js';
+import { createTestServer, renderSignedInApp } from '../support/renderApp.js';
 
 const CARD_PATTERN = /, \d+ observations?/;
 
@@ -98,22 +90,18 @@ test('counts the plans that could not be downloaded', async () => {
 test('counts an observation saved offline as unsynced', async () => {
   const app = await renderAssignments([{ status: 'in_progress' }]);
   await app.goOffline();
-  await pressButton(/^Harbour Point/);
+  await openAssignment();
   await openNewForm();
-  await typeText(TITLE_LABEL, 'Loose handrail');
-  await pressButton('Save observation');
-  await waitUntilFormCloses();
+  await saveForm('Loose handrail');
 
   await pressButton('Back');
 
-  expect(
-    await screen.findByRole('button', { name: /1 observation, 1 unsynced/ }),
-  ).toBeOnTheScreen();
+  expect(await findButton(/1 observation, 1 unsynced/)).toBeOnTheScreen();
 });
 
 test('offers the newest draft at launch', async () => {
   const app = await renderAssignments([{}]);
-  await pressButton(/^Harbour Point/);
+  await openAssignment();
   await openNewForm();
   await typeText(TITLE_LABEL, 'Loose handrail');
   await waitForDraft(app, { title: 'Loose handrail' });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openAssignment, openSavedForm } from '../support/observationForm.js';
+import { openAssignment } from '../support/assignmentSteps.js';
+import { findButton, getButton, pressButton, typeText } from '../support/controls.js';
+import { openSavedForm, TITLE_LABEL } from '../support/formSteps.js';
 import { findPhotoTile, renderObservationForm, takePhoto } from '../support/photoSteps.js';
-import { pressButton, typeText } from '../support/renderApp.js';
 
 const STORAGE_MESSAGE = 'Storage low; sync and free space.';
 const LOW_FREE_BYTES = 199_000_000;
@@ -25,10 +26,10 @@ describe('permission', () => {
   test('acceptance check 8: a denial shows the explanation, and the form still works', async () => {
     const app = await renderDeniedCamera();
     expect(screen.getByText(/allow Floornote to use the camera/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+    expect(getButton('Open settings')).toBeOnTheScreen();
 
     await pressButton('Close camera');
-    await typeText('Title, required', 'Loose handrail');
+    await typeText(TITLE_LABEL, 'Loose handrail');
     await pressButton('Save observation');
 
     await waitFor(() => {
@@ -70,7 +71,7 @@ describe('shutter', () => {
 
     await pressButton('Add photo');
 
-    expect(await screen.findByRole('button', { name: 'Take photo' })).toBeDisabled();
+    expect(await findButton('Take photo')).toBeDisabled();
   });
 
   test('takes one photo on a double tap', async () => {

@@ -1,27 +1,22 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { MAX_SHAPE_COUNT } from '../../src/domain/limits.js';
+import { openAssignment, renderFixture } from '../support/assignmentSteps.js';
+import { findButton, getButton, pressButton } from '../support/controls.js';
+import { listDrafts, openSavedForm, saveForm, waitForDraft } from '../support/formSteps.js';
 import {
   createPlanServer,
   getPlanPoint,
   getSyncedObservation,
   renderPlan,
-  saveForm,
-} from '../support/floorPlan.js';
-import {
-  listDrafts,
-  openAssignment,
-  openSavedForm,
-  waitForDraft,
-} from '../support/observationForm.js';
-import { pressButton, renderSignedInApp } from '../support/renderApp.js';
+} from '../support/planSteps.js';
 import {
   drawStroke,
   drawStrokeWithSecondFinger,
   INCLUDING_HIDDEN,
   layOutViewport,
   longPressViewport,
-} from '../support/viewport.js';
+} from '../support/viewportSteps.js';
 
 const TOP_LEFT = [0.2, 0.3];
 const BOTTOM_RIGHT = [0.6, 0.5];
@@ -29,7 +24,6 @@ const LINE = { kind: 'line', color: '#DC2626', points: [TOP_LEFT, BOTTOM_RIGHT] 
 const DRAWN_PIN = { number: 1, pinX: 0.4, pinY: 0.4, drawing: [LINE] };
 
 const drawOnPlan = (...points) => drawStroke(...points.map(getPlanPoint));
-const getButton = (name) => screen.getByRole('button', { name });
 
 async function startDrawing(tool) {
   await pressButton('Draw');
@@ -43,13 +37,11 @@ async function saveDrawing() {
 
 /** Opens the form from the assignment, so that only one viewport's gestures are mounted. */
 async function renderPlacement(observation, buttonName = 'Edit on plan') {
-  const records = createPlanServer({ pins: [observation] });
-  const app = await renderSignedInApp({ server: records.server });
-  await openAssignment();
+  const app = await renderFixture(createPlanServer({ pins: [observation] }));
   await openSavedForm(1);
   await pressButton(buttonName);
   await layOutViewport();
-  return { ...app, ...records };
+  return app;
 }
 
 /** The corners of the rectangle in the form's preview, normalised to the plan image behind it. */
@@ -179,7 +171,7 @@ describe('an unsaved drawing', () => {
 
     await pressButton('Save');
 
-    await screen.findByRole('button', { name: 'Save observation' });
+    await findButton('Save observation');
     expect(screen.queryByText(/^Draft restored/)).toBeNull();
   });
 });

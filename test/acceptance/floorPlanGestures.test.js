@@ -1,12 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
-import { getPlanPoint, renderPlan } from '../support/floorPlan.js';
+import { getPlanPoint, renderPlan } from '../support/planSteps.js';
 import {
   doubleTapViewport,
   expectSamePoint,
   flingViewport,
   getImageFrame,
   performViewportAction,
-} from '../support/viewport.js';
+} from '../support/viewportSteps.js';
 
 const waitForImageWidth = (width) => waitFor(() => expect(getImageFrame().width).toBe(width));
 
@@ -21,7 +21,7 @@ test('zooms in about a double-tapped point', async () => {
   expectSamePoint(getPlanPoint([0.3, 0.6]), tappedPoint);
 });
 
-test("glides on after a fling until the plan's edge reaches the centre", async () => {
+test("keeps moving after a fling until the plan's edge reaches the centre", async () => {
   await renderPlan();
   const center = getPlanPoint([0.5, 0.5]);
 

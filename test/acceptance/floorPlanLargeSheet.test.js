@@ -1,14 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { PixelRatio, StyleSheet } from 'react-native';
-import { findPin, getPinTip, getPlanPoint, renderPlan } from '../support/floorPlan.js';
 import { createJpegBytes } from '../support/imageFixtures.js';
+import { findPin, getPinTip, getPlanPoint, renderPlan } from '../support/planSteps.js';
 import {
   expectSamePoint,
   getScreenRect,
   INCLUDING_HIDDEN,
   pinchViewport,
-} from '../support/viewport.js';
+} from '../support/viewportSteps.js';
 
 const TILE_LAYOUT = {
   widthPx: 9672,

@@ -1,16 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { findButton, findHeading, getButton, pressButton, typeText } from '../support/controls.js';
+import { saveForm, TITLE_LABEL } from '../support/formSteps.js';
 import {
   findPin,
   getPinTip,
   getPlanPoint,
   getSyncedObservation,
   renderPlan,
-  saveForm,
   tapPin,
-} from '../support/floorPlan.js';
-import { TITLE_LABEL } from '../support/observationForm.js';
-import { pressButton, typeText } from '../support/renderApp.js';
+} from '../support/planSteps.js';
 import {
   expectSamePoint,
   getImageFrame,
@@ -19,23 +18,13 @@ import {
   performViewportAction,
   pinchViewport,
   tapViewport,
-} from '../support/viewport.js';
+} from '../support/viewportSteps.js';
 
 jest.mock('expo-haptics');
 
 const DOOR_PIN = { number: 1, title: 'Door jams', severity: 'high', pinX: 0.25, pinY: 0.5 };
-const ROOM_FIELD = {
-  key: 'room',
-  label: 'Room',
-  type: 'text',
-  required: true,
-  options: null,
-  min: null,
-  max: null,
-  maxLength: null,
-};
+const ROOM_FIELD = { key: 'room', label: 'Room', type: 'text', required: true };
 
-const findHeading = (name) => screen.findByRole('heading', { name });
 const queryPins = () => screen.queryAllByRole('button', { name: /^Pin \d/ });
 
 test('acceptance check 3: a long-press and Save put pin 1 at the pressed point', async () => {
@@ -62,7 +51,7 @@ test('ignores a long-press beside the plan', async () => {
 
   await longPressViewport([120, getImageFrame().y - 10]);
 
-  expect(screen.getByRole('button', { name: '0 on plan' })).toBeOnTheScreen();
+  expect(getButton('0 on plan')).toBeOnTheScreen();
 });
 
 test('places a pin without gestures, with the move action and the crosshair', async () => {
@@ -164,7 +153,7 @@ test('shows a kept draft as a pin that reopens it', async () => {
   await pressButton('Back');
   await pressButton('Keep draft');
 
-  await tapPin(await screen.findByRole('button', { name: 'Draft pin, Door jams' }));
+  await tapPin(await findButton('Draft pin, Door jams'));
 
   expect(await screen.findByLabelText(TITLE_LABEL)).toHaveDisplayValue('Door jams');
 });
@@ -189,5 +178,5 @@ test('removes a previewed pin that the office deletes', async () => {
   app.office.deleteObservation(app.observations[0].id);
   await app.syncNow();
 
-  expect(await screen.findByRole('button', { name: '0 on plan' })).toBeOnTheScreen();
+  expect(await findButton('0 on plan')).toBeOnTheScreen();
 });

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { BackHandler } from 'react-native';
+import { findButton, pressButton, typeText } from '../support/controls.js';
+import { TITLE_LABEL } from '../support/formSteps.js';
 import {
   createPlanServer,
   findPin,
@@ -8,15 +10,12 @@ import {
   openPlanCard,
   renderPlan,
   tapPin,
-} from '../support/floorPlan.js';
-import { TITLE_LABEL } from '../support/observationForm.js';
-import { pressButton, renderSignedInApp, typeText } from '../support/renderApp.js';
-import { drawStroke, longPressViewport } from '../support/viewport.js';
+} from '../support/planSteps.js';
+import { renderSignedInApp } from '../support/renderApp.js';
+import { drawStroke, longPressViewport } from '../support/viewportSteps.js';
 
 const UNAVAILABLE_MESSAGE = 'Plan not available offline. Sync when connected.';
 const PIN = { number: 1, title: 'Door jams', pinX: 0.25, pinY: 0.5 };
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 describe('a plan that is not on the phone', () => {
   const renderCompletedAssignment = () =>

@@ -1,21 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { openAssignment, renderAssignment } from '../support/assignmentSteps.js';
+import { findButton, pressButton, typeText } from '../support/controls.js';
 import {
+  leaveForm,
   listDrafts,
-  openAssignment,
   openSavedForm,
-  renderAssignment,
   renderNewForm,
   TITLE_LABEL,
   waitForDraft,
-  waitUntilFormCloses,
-} from '../support/observationForm.js';
-import { pressButton, typeText } from '../support/renderApp.js';
-
-async function leaveForm(choice) {
-  await pressButton('Back');
-  if (choice) await pressButton(choice);
-  await waitUntilFormCloses();
-}
+} from '../support/formSteps.js';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -83,7 +76,7 @@ test('lists the draft with its latest title after Keep draft', async () => {
 
   await leaveForm('Keep draft');
 
-  expect(await screen.findByRole('button', { name: /^Loose handrail/ })).toBeOnTheScreen();
+  expect(await findButton(/^Loose handrail/)).toBeOnTheScreen();
 });
 
 test('discards the draft on Back when asked to', async () => {

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Picker } from '@react-native-picker/picker';
 import { Platform } from 'react-native';
-import { renderNewForm, saveAndSync, TITLE_LABEL } from '../support/observationForm.js';
-import { pressButton, typeText } from '../support/renderApp.js';
+import { pressButton, typeText } from '../support/controls.js';
+import { renderNewForm, saveAndSync, TITLE_LABEL } from '../support/formSteps.js';
 
 const LONG_OPTIONS = ['Fire door', 'Wall', 'Ceiling', 'Escape route', 'Extinguisher'];
 

@@ -1,18 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { FIELD_TYPES } from '../../src/components/Form/fieldTypes.js';
+import { renderAssignment } from '../support/assignmentSteps.js';
+import { getButton, pressButton, typeText } from '../support/controls.js';
 import {
   listDrafts,
   openNewForm,
   openSavedForm,
-  renderAssignment,
   renderNewForm,
   saveAndSync,
   TITLE_LABEL,
   waitForDraft,
   waitUntilFormCloses,
-} from '../support/observationForm.js';
-import { pressButton, typeText } from '../support/renderApp.js';
+} from '../support/formSteps.js';
 
 const ELEMENT_FIELD = {
   key: 'element',
@@ -99,14 +99,14 @@ describe('saving', () => {
   test('stores one observation after a double tap', async () => {
     const app = await renderNewForm();
     await typeText(TITLE_LABEL, 'Loose handrail');
-    const saveButton = screen.getByRole('button', { name: 'Save observation' });
+    const saveButton = getButton('Save observation');
 
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
     await waitUntilFormCloses();
 
     expect(app.device.sqlite.selectAll('SELECT id FROM observations')).toHaveLength(1);
-    expect(screen.getByRole('button', { name: 'Add observation' })).toBeOnTheScreen();
+    expect(getButton('Add observation')).toBeOnTheScreen();
   });
 
   test('shows a failed save and keeps the draft', async () => {

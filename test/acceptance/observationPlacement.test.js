@@ -1,37 +1,26 @@
 import { screen } from '@testing-library/react-native';
-import {
-  openAssignment,
-  renderAssignment,
-  renderNewForm,
-  saveAndSync,
-  TITLE_LABEL,
-  waitForDraft,
-} from '../support/observationForm.js';
-import { pressButton, typeText } from '../support/renderApp.js';
+import { openAssignment, renderAssignment } from '../support/assignmentSteps.js';
+import { pressButton, typeText } from '../support/controls.js';
+import { renderNewForm, saveAndSync, TITLE_LABEL, waitForDraft } from '../support/formSteps.js';
+import { getPlanPoint } from '../support/planSteps.js';
 import {
   drawStroke,
-  getImageFrame,
   layOutViewport,
   longPressViewport,
   tapViewport,
-} from '../support/viewport.js';
+} from '../support/viewportSteps.js';
 
 const GAP_FIELD = { key: 'gap', label: 'Gap', type: 'number' };
 
-async function openPlan() {
+async function openGroundFloor() {
   await pressButton(/^Ground floor plan/);
   await layOutViewport();
 }
 
-function getPlanPoint(pinX, pinY) {
-  const { x, y, width, height } = getImageFrame();
-  return [x + width * pinX, y + height * pinY];
-}
-
 async function renderPinnedForm() {
   const app = await renderAssignment();
-  await openPlan();
-  await longPressViewport(getPlanPoint(0.25, 0.75));
+  await openGroundFloor();
+  await longPressViewport(getPlanPoint([0.25, 0.75]));
   await typeText(TITLE_LABEL, 'Loose handrail');
   return app;
 }
@@ -53,9 +42,9 @@ test('restores the pin and the title of a new observation after a kill', async (
 
 test('asks before leaving a form that holds only a drawing', async () => {
   await renderAssignment();
-  await openPlan();
+  await openGroundFloor();
   await pressButton('Draw');
-  await drawStroke(getPlanPoint(0.2, 0.2), getPlanPoint(0.3, 0.4), getPlanPoint(0.5, 0.2));
+  await drawStroke(getPlanPoint([0.2, 0.2]), getPlanPoint([0.3, 0.4]), getPlanPoint([0.5, 0.2]));
   await pressButton('Save');
   await screen.findByLabelText(TITLE_LABEL);
 
@@ -95,8 +84,8 @@ test('copies title, severity and answers to a similar observation on the latest 
   app.office.addObservation({ assignmentId, note: 'Room 1', ...copiedContent, ...placement });
   app.office.addTemplate({ id: app.template.id, fields: [GAP_FIELD] });
   await app.syncNow();
-  await openPlan();
-  const [x, y] = getPlanPoint(0.25, 0.25);
+  await openGroundFloor();
+  const [x, y] = getPlanPoint([0.25, 0.25]);
   await tapViewport([x, y - 20]);
 
   await pressButton('Add similar');

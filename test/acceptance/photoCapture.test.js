@@ -1,15 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { findButton, openTab, pressButton, typeText } from '../support/controls.js';
+import { TITLE_LABEL } from '../support/formSteps.js';
 import {
   createObservationWithPhoto,
   findPhotoTile,
   getThumbnailFile,
-  renderAssignment,
   renderObservationForm,
+  renderPhotoAssignment,
   returnToTabs,
   suspendResize,
   takePhoto,
 } from '../support/photoSteps.js';
-import { openTab, pressButton, typeText } from '../support/renderApp.js';
 
 const waitForEmptyDisk = ({ device }) => waitFor(() => expect(device.disk.listPaths()).toEqual([]));
 
@@ -27,7 +28,7 @@ test('acceptance check 6: a photo gets a thumbnail, and Sync shows 1 pending pho
 });
 
 test('acceptance check 7: observations and photos made offline sync on reconnection', async () => {
-  const app = await renderAssignment();
+  const app = await renderPhotoAssignment();
   await app.goOffline();
   await createObservationWithPhoto('Loose handrail');
   await createObservationWithPhoto('Blocked exit');
@@ -50,10 +51,10 @@ test('acceptance check 7: observations and photos made offline sync on reconnect
 
 describe('while a photo is processed', () => {
   async function renderProcessingDraft() {
-    const app = await renderAssignment();
+    const app = await renderPhotoAssignment();
     const resize = suspendResize(app.device);
     await pressButton('Add observation');
-    await typeText('Title, required', 'Loose handrail');
+    await typeText(TITLE_LABEL, 'Loose handrail');
     await takePhoto();
     return { app, resize };
   }
@@ -61,7 +62,7 @@ describe('while a photo is processed', () => {
   test('the form is back and the thumbnail shows progress', async () => {
     await renderProcessingDraft();
 
-    expect(await screen.findByRole('button', { name: 'Photo 1, processing' })).toBeOnTheScreen();
+    expect(await findButton('Photo 1, processing')).toBeOnTheScreen();
   });
 
   test('Save keeps the photo, which uploads once it is resized', async () => {
@@ -98,7 +99,7 @@ describe('while a photo is processed', () => {
     for (const name of ['Sign out', 'Sign out anyway', 'Delete and sign out']) {
       await pressButton(name);
     }
-    await screen.findByRole('button', { name: 'Sign in' });
+    await findButton('Sign in');
 
     resize.resume();
 
@@ -108,7 +109,7 @@ describe('while a photo is processed', () => {
 });
 
 test('the Sync screen lists the failed resize of a draft with its reason', async () => {
-  const app = await renderAssignment();
+  const app = await renderPhotoAssignment();
   app.device.failOperation('images.resizePhoto');
   await pressButton('Add observation');
   await takePhoto();
@@ -150,7 +151,7 @@ describe('a failed resize', () => {
 });
 
 test('the photo of a draft waits for Save, and the Sync screen says so', async () => {
-  const app = await renderAssignment();
+  const app = await renderPhotoAssignment();
   await pressButton('Add observation');
   await takePhoto();
   await findPhotoTile();
@@ -171,7 +172,7 @@ test('an observation with 20 photos offers no further photo until one is deleted
   await pressButton('Delete photo 20');
   await pressButton('Delete photo');
 
-  expect(await screen.findByRole('button', { name: 'Add photo' })).toBeOnTheScreen();
+  expect(await findButton('Add photo')).toBeOnTheScreen();
 });
 
 test('deleting an uploaded photo removes its file and its server record', async () => {

@@ -1,8 +1,9 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { TAB_ROLE } from '../../src/navigation/TabBar.js';
-import { getPlanPoint, openPlan, renderPlan } from '../support/floorPlan.js';
-import { openAssignment, openSavedForm } from '../support/observationForm.js';
+import { openAssignment } from '../support/assignmentSteps.js';
+import { openTab, pressButton, typeText } from '../support/controls.js';
+import { openSavedForm, TITLE_LABEL } from '../support/formSteps.js';
 import {
   findPhotoTile,
   getThumbnailFile,
@@ -11,8 +12,8 @@ import {
   suspendResize,
   takePhoto,
 } from '../support/photoSteps.js';
-import { openTab, pressButton, typeText } from '../support/renderApp.js';
-import { INCLUDING_HIDDEN, longPressViewport } from '../support/viewport.js';
+import { getPlanPoint, openPlan, renderPlan } from '../support/planSteps.js';
+import { INCLUDING_HIDDEN, longPressViewport } from '../support/viewportSteps.js';
 
 const PIN_POINT = [0.25, 0.5];
 
@@ -28,7 +29,7 @@ describe('after a kill before Save', () => {
   async function restartWithDraft() {
     const app = await renderPlan();
     await longPressViewport(getPlanPoint(PIN_POINT));
-    await typeText('Title, required', 'Loose handrail');
+    await typeText(TITLE_LABEL, 'Loose handrail');
     suspendResize(app.device);
     await takePhoto();
     await waitFor(() => {

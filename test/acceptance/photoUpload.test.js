@@ -1,15 +1,15 @@
 import { Buffer } from 'node:buffer';
 import { screen, waitFor } from '@testing-library/react-native';
+import { openTab, pressButton } from '../support/controls.js';
 import { createJpegBytes } from '../support/imageFixtures.js';
 import {
   createObservationWithPhoto,
   findPhotoTile,
-  renderAssignment,
   renderObservationForm,
+  renderPhotoAssignment,
   returnToTabs,
   takePhoto,
 } from '../support/photoSteps.js';
-import { openTab, pressButton } from '../support/renderApp.js';
 
 const FULL_DISK_RESPONSE = { status: 507, body: JSON.stringify({ code: 'media_storage_full' }) };
 
@@ -52,7 +52,7 @@ test('an upload to a full media disk shows its reason and stays on the phone', a
 
 describe('when an observation is stored but the upload of its photo gets a 500', () => {
   async function renderFailedUpload() {
-    const app = await renderAssignment();
+    const app = await renderPhotoAssignment();
     app.server.switches.addFault('serverError', { path: '/media' });
     await createObservationWithPhoto('Loose handrail');
     await waitFor(() => expect(app.server.requests.map(({ path }) => path)).toContain('/media'));

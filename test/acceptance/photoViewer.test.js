@@ -2,15 +2,15 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { projectPoint } from '../../src/domain/geometry.js';
+import { findButton, findHeading, getButton, pressButton } from '../support/controls.js';
 import { createJpegBytes } from '../support/imageFixtures.js';
 import { findPhotoTile, renderObservationForm, takePhoto } from '../support/photoSteps.js';
-import { pressButton } from '../support/renderApp.js';
 import {
   drawStroke,
   getImageFrame,
   INCLUDING_HIDDEN,
   layOutViewport,
-} from '../support/viewport.js';
+} from '../support/viewportSteps.js';
 
 const LINE_POINTS = [
   [0.25, 0.25],
@@ -22,7 +22,6 @@ const createPhotoFields = (count, fields) =>
   Array.from({ length: count }, () => ({ imageBytes: createJpegBytes(), ...fields }));
 
 const findImage = () => screen.findByTestId('viewport-image', INCLUDING_HIDDEN);
-const findHeading = (name) => screen.findByRole('heading', { name });
 
 async function openPhoto(ordinal = 1) {
   await pressButton(new RegExp(`^Photo ${ordinal}`));
@@ -57,7 +56,7 @@ describe('browsing', () => {
     await pressButton('Next photo');
 
     await findHeading('Photo 3 of 3');
-    expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();
+    expect(getButton('Next photo')).toBeDisabled();
   });
 
   test('a Completed assignment offers neither markup nor deletion', async () => {
@@ -104,7 +103,7 @@ describe('markup', () => {
     await drawLine();
     await pressButton('Save');
 
-    await screen.findByRole('button', { name: 'Edit markup' });
+    await findButton('Edit markup');
     await app.waitUntilSynced();
     const [{ mediaKey }] = app.serverPhotos;
     expect(app.office.listPhotos()).toMatchObject([{ mediaKey, drawing: [LINE] }]);
@@ -116,7 +115,7 @@ describe('markup', () => {
     await pressButton('Close photo');
 
     // A 3:4 photo that covers a tile of 80 points measures 80 × 107.
-    const tile = await screen.findByRole('button', { name: 'Photo 1, marked up' });
+    const tile = await findButton('Photo 1, marked up');
     const path = within(tile).getByTestId('drawing-path', INCLUDING_HIDDEN);
     expect(path.props.d.match(/[\d.]+/g).map(Number)).toEqual([
       20,
@@ -153,7 +152,7 @@ describe('markup', () => {
     await pressButton('Cancel');
     await pressButton('Discard drawing');
 
-    expect(await screen.findByRole('button', { name: 'Mark up' })).toBeOnTheScreen();
+    expect(await findButton('Mark up')).toBeOnTheScreen();
   });
 });
 

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../support/controls.js';
 import {
   EDITED_TITLE,
   listLocalTitles,
   listServerTitles,
   renderOfflineEdit,
 } from '../support/offlineEdit.js';
-import { pressButton, renderApp } from '../support/renderApp.js';
+import { renderApp } from '../support/renderApp.js';
 
 async function renderExpiredSession() {
   const app = await renderOfflineEdit();

@@ -1,18 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { TAB_ROLE } from '../../src/navigation/TabBar.js';
-import {
-  openNewForm,
-  renderAssignment,
-  TITLE_LABEL,
-  waitUntilFormCloses,
-} from '../support/observationForm.js';
+import { renderAssignment } from '../support/assignmentSteps.js';
+import { openTab, pressButton } from '../support/controls.js';
+import { openNewForm, saveForm, TITLE_LABEL } from '../support/formSteps.js';
 import {
   EDITED_TITLE,
   listLocalTitles,
   listServerTitles,
   renderOfflineEdit,
 } from '../support/offlineEdit.js';
-import { openTab, pressButton, typeText } from '../support/renderApp.js';
 
 async function renderTimedOutEdit() {
   const app = await renderOfflineEdit();
@@ -27,9 +23,7 @@ async function renderRenumberedObservation() {
   const app = await renderAssignment({ status: 'in_progress' });
   await app.goOffline();
   await openNewForm();
-  await typeText(TITLE_LABEL, 'Loose handrail');
-  await pressButton('Save observation');
-  await waitUntilFormCloses();
+  await saveForm('Loose handrail');
   await pressButton('Back');
   app.office.addObservation({ assignmentId: app.assignment.id });
   await app.goOnline();

@@ -13,7 +13,7 @@ let database;
 let mediaDirectory;
 
 const query = (sql, parameters) => queryOnce(database.url, sql, parameters);
-const prepare = () => prepareDatabase({ databaseUrl: database.url, mediaDirectory });
+const prepareTestDatabase = () => prepareDatabase({ databaseUrl: database.url, mediaDirectory });
 
 beforeEach(async () => {
   database = await createTemporaryDatabase();
@@ -44,20 +44,20 @@ test('reports an unreachable server in two lines, without the password', async (
 });
 
 test("keeps a developer's changes on the second start", async () => {
-  await prepare();
+  await prepareTestDatabase();
   await query('DELETE FROM observations');
 
-  await prepare();
+  await prepareTestDatabase();
 
   assert.deepEqual(await query('SELECT id FROM observations'), []);
 });
 
 test('seeds again after an interrupted seed', async () => {
-  await prepare();
+  await prepareTestDatabase();
   await query("DELETE FROM assignments WHERE status = 'completed'");
   await query('UPDATE organisations SET name = $1', [INCOMPLETE_ORGANISATION_NAME]);
 
-  await prepare();
+  await prepareTestDatabase();
 
   assert.equal((await query('SELECT id FROM assignments')).length, 6);
 });
@@ -66,7 +66,7 @@ test('refuses to seed a database that holds another organisation', async () => {
   await runMigrations(database.url);
   await query("INSERT INTO organisations (name) VALUES ('Other Surveys')");
 
-  await assert.rejects(prepare(), /holds another organisation, "Other Surveys"/);
+  await assert.rejects(prepareTestDatabase(), /holds another organisation, "Other Surveys"/);
 
   assert.deepEqual(await query('SELECT id FROM users'), []);
 });

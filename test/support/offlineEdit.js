@@ -1,10 +1,6 @@
-import {
-  openSavedForm,
-  renderAssignment,
-  TITLE_LABEL,
-  waitUntilFormCloses,
-} from './observationForm.js';
-import { pressButton, typeText } from './renderApp.js';
+import { renderAssignment } from './assignmentSteps.js';
+import { pressButton } from './controls.js';
+import { openSavedForm, saveForm } from './formSteps.js';
 
 export const EDITED_TITLE = 'Edited offline';
 
@@ -13,9 +9,7 @@ export async function renderOfflineEdit() {
   const app = await renderAssignment({ status: 'in_progress', observations: [{}] });
   await app.goOffline();
   await openSavedForm();
-  await typeText(TITLE_LABEL, EDITED_TITLE);
-  await pressButton('Save observation');
-  await waitUntilFormCloses();
+  await saveForm(EDITED_TITLE);
   await pressButton('Back');
   return { ...app, observation: app.observations[0] };
 }

@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openAssignment, openSavedForm } from './observationForm.js';
-import { createTestServer, pressButton, renderSignedInApp, typeText } from './renderApp.js';
+import { createAssignmentServer, renderFixture } from './assignmentSteps.js';
+import { pressButton, typeText } from './controls.js';
+import { openSavedForm, TITLE_LABEL } from './formSteps.js';
 import { suspendOperation } from './suspendOperation.js';
 
-/** A signed-in app on the detail screen of an assignment with one observation and its photos. */
-export async function renderAssignment({ photos = [], status = 'in_progress' } = {}) {
-  const server = createTestServer();
-  const { office } = server;
-  const assignment = office.addAssignment({ siteName: 'Harbour Point', status });
+/** The detail screen of an assignment without a plan, with one observation and its `photos`. */
+export function renderPhotoAssignment({ photos = [], status = 'in_progress' } = {}) {
+  const fixture = createAssignmentServer({ status });
+  const { office, assignment } = fixture;
   const observation = office.addObservation({ assignmentId: assignment.id });
   const serverPhotos = photos.map((fields, index) =>
     office.addPhoto({
@@ -16,14 +16,12 @@ export async function renderAssignment({ photos = [], status = 'in_progress' } =
       ...fields,
     }),
   );
-  const app = await renderSignedInApp({ server });
-  await openAssignment();
-  return { ...app, office, assignment, serverPhotos };
+  return renderFixture({ ...fixture, serverPhotos });
 }
 
-/** Like `renderAssignment`, but on the form of the saved observation. */
+/** Like `renderPhotoAssignment`, but on the form of the saved observation. */
 export async function renderObservationForm(options) {
-  const app = await renderAssignment(options);
+  const app = await renderPhotoAssignment(options);
   await openSavedForm();
   return app;
 }
@@ -47,7 +45,7 @@ export const findPhotoTile = (ordinal = 1) =>
 
 export async function createObservationWithPhoto(title) {
   await pressButton('Add observation');
-  await typeText('Title, required', title);
+  await typeText(TITLE_LABEL, title);
   await takePhoto();
   await pressButton('Save observation');
   await screen.findByRole('button', { name: new RegExp(`^Observation \\d+, ${title}`) });

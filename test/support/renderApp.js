@@ -1,10 +1,10 @@
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { Provider as StoreProvider } from 'react-redux';
 import { createFakeServer } from '../../dev/fakeServer/createFakeServer.js';
 import { App } from '../../src/App.js';
 import { TAB_ROLE } from '../../src/navigation/TabBar.js';
 import { selectSync, syncNow } from '../../src/store/sync.js';
+import { flushTasks, pressButton } from './controls.js';
 import { createTestDevice } from './createTestDevice.js';
 import { camera, resetCamera } from './mocks/expoCamera.js';
 import { TestDatePicker } from './TestDatePicker.js';
@@ -29,28 +29,10 @@ afterEach(async () => {
   await flushTasks();
 });
 
-/** Lets pending promises, zero-delay timers and the renders that they cause complete. */
-function flushTasks() {
-  return act(() => waitForTimeout(0));
-}
-
 const getStore = () => screen.UNSAFE_getByType(StoreProvider).props.store;
 
 async function mountApp(device) {
   render(<App services={{ ...device.services, DatePicker: TestDatePicker }} />);
-  await flushTasks();
-}
-
-/** Presses the control once it exists and is enabled. `name` is a string or a pattern. */
-export async function pressButton(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-  await flushTasks();
-}
-
-export const openTab = (name) => pressButton(new RegExp(`^${name}(,|$)`), TAB_ROLE);
-
-export async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushTasks();
 }
 

@@ -5,6 +5,7 @@ import { openDatabase } from '../../src/database/openDatabase.js';
 import * as photos from '../../src/database/photos.js';
 import { countUnsyncedWork } from '../../src/database/sync/unsyncedWork.js';
 import { getLatestTemplate } from '../../src/database/templates.js';
+import { NO_PLACEMENT } from '../../src/domain/placement.js';
 import { startSession } from '../../src/session/startSession.js';
 import { createJpegBytes } from './imageFixtures.js';
 
@@ -12,10 +13,7 @@ const DEFAULT_CONTENT = {
   title: 'Blocked fire exit',
   severity: 'medium',
   note: '',
-  floorPlanId: null,
-  pinX: null,
-  pinY: null,
-  drawing: null,
+  ...NO_PLACEMENT,
   values: {},
 };
 
@@ -74,7 +72,12 @@ function createEditActions(device, { database, session }) {
     const localPath = `photos/${id}.jpg`;
     device.disk.write(localPath, { bytes });
     const isStored = await photos.createPhoto(database, {
-      ...{ id, observationId, localPath, widthPx: 1536, heightPx: 2048, isProcessing: false },
+      id,
+      observationId,
+      localPath,
+      widthPx: 1536,
+      heightPx: 2048,
+      isProcessing: false,
       ...fields,
       nowMs: getNowMs(),
     });

@@ -40,7 +40,7 @@ export function relaunchApp(device, app) {
   return launchApp(device);
 }
 
-export async function launchOnNewDevice(server) {
+async function launchOnNewDevice(server) {
   const device = createTestDevice({ server });
   devices.push(device);
   return { device, app: await launchApp(device) };

@@ -1,15 +1,8 @@
+import { addFieldDefaults } from '../../dev/seed/fieldDefaults.js';
+
 /** A template field as the server sends it, with defaults for the omitted properties. */
 export function createField(field) {
-  return {
-    key: 'answer',
-    label: 'Answer',
-    required: false,
-    options: null,
-    min: null,
-    max: null,
-    maxLength: null,
-    ...field,
-  };
+  return addFieldDefaults({ key: 'answer', label: 'Answer', ...field });
 }
 
 export function createTemplate(...fields) {

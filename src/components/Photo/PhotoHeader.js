@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../styles/tokens.js';
+import { HeaderTitle } from '../HeaderTitle.js';
 import { IconButton } from '../IconButton.js';
-import { Text } from '../Text.js';
 
 /** The header of the camera and the photo viewer. `trailing` is an optional IconButton. */
 export function PhotoHeader({ title, subtitle, closeLabel, trailing }) {
@@ -17,14 +17,7 @@ export function PhotoHeader({ title, subtitle, closeLabel, trailing }) {
         onPress={() => navigation.goBack()}
       />
       <View style={styles.titles}>
-        <Text variant="rowTitle" role="heading" numberOfLines={1}>
-          {title}
-        </Text>
-        {subtitle && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
+        <HeaderTitle title={title} subtitle={subtitle} />
       </View>
       <View style={styles.trailing}>{trailing}</View>
     </View>

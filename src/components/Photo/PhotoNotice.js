@@ -5,7 +5,7 @@ import { Button } from '../Button.js';
 import { EmptyState } from '../EmptyState.js';
 
 /**
- * Says why there is no picture, in the space of the picture. `actions` are Button props; falsy
+ * Replaces the camera preview with the reason for its absence. `actions` are Button props; falsy
  * entries are left out.
  */
 export function PhotoNotice({ actions = [], ...emptyStateProps }) {

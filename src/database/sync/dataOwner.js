@@ -1,7 +1,4 @@
-import { SET_PENDING } from '../syncState.js';
-import { ASSIGNMENT_TABLES, PUSHED_TABLES } from './sqlFragments.js';
-
-const USER_DATA_TABLES = ['templates', 'deletion_requests', ...ASSIGNMENT_TABLES];
+import { PUSHED_TABLES, SET_PENDING, USER_DATA_TABLES } from '../sqlFragments.js';
 
 /** Resolves to null while the database holds nobody's data. */
 export function getDataOwner(database) {

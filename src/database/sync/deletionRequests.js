@@ -36,3 +36,10 @@ export function saveSentDeletionRequest(database, request, queuedId = null) {
 export function markDeletionRequestsDone(database) {
   return writeRequests(database, "UPDATE deletion_requests SET status = 'done'");
 }
+
+/** A queued request takes precedence over one that was sent earlier. */
+export function getLatestDeletionRequest(database) {
+  return database.selectFirst(
+    'SELECT * FROM deletion_requests ORDER BY status NULLS FIRST LIMIT 1',
+  );
+}

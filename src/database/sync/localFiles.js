@@ -1,4 +1,4 @@
-import { IDS } from './sqlFragments.js';
+import { IDS } from '../sqlFragments.js';
 
 /** The plans that lack a thumbnail, or the files that an open assignment needs offline. */
 export function listIncompleteFloorPlans(database) {

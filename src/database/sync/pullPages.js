@@ -1,3 +1,4 @@
+import { ASSIGNMENT_TABLES, getIds, IDS } from '../sqlFragments.js';
 import { writeFullPullRequired } from './dataOwner.js';
 import {
   applyAssignmentDeletions,
@@ -14,7 +15,6 @@ import {
   upsertPhotos,
   upsertTemplates,
 } from './serverRecords.js';
-import { ASSIGNMENT_TABLES, getIds, IDS } from './sqlFragments.js';
 
 // Parents come first, so that discarded work is reported once, under its topmost deleted parent.
 const DELETION_HANDLERS = [

@@ -1,6 +1,6 @@
+import { IDS } from '../sqlFragments.js';
 import { getDueParameters, IS_DUE } from './retries.js';
 import { OBSERVATION_COLUMNS, PHOTO_COLUMNS, STATUS_COLUMNS } from './serverRecords.js';
-import { IDS } from './sqlFragments.js';
 
 // An upper bound for the field names, ids, numbers and timestamps of one record as JSON.
 const FIXED_RECORD_BYTES = 600;

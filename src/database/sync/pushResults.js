@@ -1,3 +1,4 @@
+import { ASSIGNMENT_TABLES, getIds, IDS, matchUnchangedRows, SET_SYNCED } from '../sqlFragments.js';
 import { writeFullPullRequired } from './dataOwner.js';
 import { insertNotifications, SELECT_OBSERVATION_DETAILS } from './notifications.js';
 import { requeueUpload } from './photoUploads.js';
@@ -10,14 +11,13 @@ import {
 } from './remoteDeletions.js';
 import { writeFailures } from './retries.js';
 import { upsertObservations, upsertPhotos } from './serverRecords.js';
-import { ASSIGNMENT_TABLES, getIds, IDS, matchUnchangedRows, SET_SYNCED } from './sqlFragments.js';
 
 // An outcome is a push result together with the record that was sent: `{ ...result, sent }`.
 
 const filterByStatus = (outcomes, ...statuses) =>
   outcomes.filter(({ status }) => statuses.includes(status));
 
-export const getVersions = (outcomes) =>
+const getVersions = (outcomes) =>
   outcomes.map(({ sent }) => [sent.id, sent.statusUpdatedAt ?? sent.updatedAt]);
 
 /** Marks the rows that are unchanged since they were sent, and resolves to their outcomes. */

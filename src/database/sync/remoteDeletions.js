@@ -1,5 +1,5 @@
+import { ASSIGNMENT_TABLES, IDS, SET_SYNCED } from '../sqlFragments.js';
 import { insertNotifications } from './notifications.js';
-import { ASSIGNMENT_TABLES, IDS, SET_SYNCED } from './sqlFragments.js';
 
 // A local deletion that has not been pushed is no loss when the server deletes the record too.
 const IS_UNSYNCED_CONTENT = "sync_state <> 'synced' AND deleted_at IS NULL";

@@ -1,7 +1,6 @@
 import { MAX_RETRY_DELAY_MS, RETRY_DELAYS_MS } from '../../domain/retrySchedule.js';
 import { formatTimestamp } from '../../domain/timestamps.js';
-import { SET_PENDING } from '../syncState.js';
-import { matchUnchangedRows, PUSHED_TABLES } from './sqlFragments.js';
+import { matchUnchangedRows, PUSHED_TABLES, SET_PENDING } from '../sqlFragments.js';
 
 /**
  * Matches the rows to send now; bind `getDueParameters`. An attempt scheduled further ahead than

@@ -1,15 +1,14 @@
+import { getPropertyName } from '../connection.js';
+
 // Bounds the JSON text that one statement serialises on the JavaScript thread.
 const RECORDS_PER_STATEMENT = 500;
-
-const toFieldName = (column) =>
-  column.replace(/_json$/, '').replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
 
 const copyColumns = (columns) =>
   columns.map((column) => `${column} = excluded.${column}`).join(', ');
 
 /** Returns a function that stores wire records in `table`, many per statement. */
 function createUpsert({ table, columns, constants = {}, onConflict }) {
-  const fields = columns.map(toFieldName);
+  const fields = columns.map(getPropertyName);
   const values = [...columns.map((_, index) => `value ->> ${index}`), ...Object.values(constants)];
   // As materialised JSONB, a row is parsed once instead of once per column.
   const sql = `WITH records AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each($rows))

@@ -1,6 +1,5 @@
 import { Badge } from '../../components/Badge.js';
-import { Button } from '../../components/Button.js';
-import { ScrollingEmptyState } from '../../components/EmptyState.js';
+import { RemovalNotice } from '../../components/RemovalNotice.js';
 import { Screen } from '../../components/Screen.js';
 import { StackHeader } from '../../components/StackHeader.js';
 import { STATUS_LABELS } from '../../domain/assignmentStatus.js';
@@ -11,7 +10,7 @@ import { AssignmentContent } from './AssignmentContent.js';
 
 const STATUS_TONES = { planned: 'neutral', in_progress: 'primary', completed: 'success' };
 
-export function AssignmentDetailScreen({ route, navigation }) {
+export function AssignmentDetailScreen({ route }) {
   const { assignmentId } = route.params;
   const assignment = useAssignment(assignmentId);
   const floorPlans = useFloorPlans(assignmentId);
@@ -23,16 +22,7 @@ export function AssignmentDetailScreen({ route, navigation }) {
       <StackHeader
         trailing={status && <Badge tone={STATUS_TONES[status]} label={STATUS_LABELS[status]} />}
       />
-      {assignment === null && (
-        <ScrollingEmptyState
-          icon="clipboard-outline"
-          tone="neutral"
-          title="No longer on your list"
-          message="The office has removed this assignment or given it to someone else."
-        >
-          <Button variant="secondary" label="Go back" onPress={() => navigation.goBack()} />
-        </ScrollingEmptyState>
-      )}
+      {assignment === null && <RemovalNotice recordType="assignment" />}
       {assignment && floorPlans && observations && (
         <>
           <AssignmentContent

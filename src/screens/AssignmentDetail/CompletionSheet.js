@@ -4,6 +4,7 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet.js';
 import { Icon } from '../../components/Icon.js';
 import { ItemCard } from '../../components/ItemCard.js';
 import { Text } from '../../components/Text.js';
+import { formatDraftTitle } from '../../domain/draftTitle.js';
 import { formatCount } from '../../domain/text.js';
 import { SPACING } from '../../styles/tokens.js';
 
@@ -18,8 +19,11 @@ function describeBlocker({ type, number, title, errorCount }) {
     };
   }
   if (type === 'draft') {
-    const name = title?.trim() || 'Untitled observation';
-    return { icon: 'create-outline', title: name, lines: ['Save or discard this draft.'] };
+    return {
+      icon: 'create-outline',
+      title: formatDraftTitle(title),
+      lines: ['Save or discard this draft.'],
+    };
   }
   return {
     icon: 'alert-circle-outline',
@@ -28,7 +32,7 @@ function describeBlocker({ type, number, title, errorCount }) {
   };
 }
 
-/** The result of Mark complete: each of `blockers` with the way to it, or the confirmation. */
+/** The result of Mark complete: a link to each of `blockers`, or the confirmation. */
 export function CompletionSheet({
   assignmentId,
   blockers,

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { PhotoNotice } from '../../components/Photo/PhotoNotice.js';
 import { useCommand } from '../../hooks/useCommand.js';
-import { syncAndFreeStorage } from '../../store/photos.js';
-import { selectIsOnline } from '../../store/sync.js';
+import { selectIsOnline, syncAndFreeStorage } from '../../store/sync.js';
 
 const INITIAL_MESSAGE =
   'Floornote can remove its copies of uploaded photos and of completed plans. They download again when you open them.';

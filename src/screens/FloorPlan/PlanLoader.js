@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button } from '../../components/Button.js';
-import { ScrollingEmptyState } from '../../components/EmptyState.js';
+import { RemovalNotice } from '../../components/RemovalNotice.js';
 import { Screen } from '../../components/Screen.js';
 import { StackHeader } from '../../components/StackHeader.js';
 import { useAssignment, useFloorPlans } from '../../store/assignments.js';
@@ -9,25 +7,11 @@ import { useObservationSummaries } from '../../store/observations.js';
 import { PlanDownload } from './PlanDownload.js';
 import { PlanHeader } from './PlanHeader.js';
 
-const ASSIGNMENT_REMOVED = {
-  icon: 'clipboard-outline',
-  title: 'No longer on your list',
-  message: 'The office has removed this assignment or given it to someone else.',
-};
-const PLAN_REMOVED = {
-  icon: 'map-outline',
-  title: 'This plan was removed',
-  message: 'The office has removed it. Its observations are kept in the assignment, without a pin.',
-};
-
-function RemovalNotice({ notice }) {
-  const navigation = useNavigation();
+function renderRemovalNotice(recordType) {
   return (
     <>
       <StackHeader />
-      <ScrollingEmptyState tone="neutral" {...notice}>
-        <Button variant="secondary" label="Go back" onPress={() => navigation.goBack()} />
-      </ScrollingEmptyState>
+      <RemovalNotice recordType={recordType} />
     </>
   );
 }
@@ -43,11 +27,11 @@ export function PlanLoader({ assignmentId, floorPlanId, onSelectPlan, renderPlan
   const [unreadablePath, setUnreadablePath] = useState(null);
 
   function renderContent() {
-    if (assignment === null) return <RemovalNotice notice={ASSIGNMENT_REMOVED} />;
+    if (assignment === null) return renderRemovalNotice('assignment');
     if (!assignment || !floorPlans || !observations) return <StackHeader />;
 
     const floorPlan = floorPlans.find(({ id }) => floorPlanId === null || id === floorPlanId);
-    if (!floorPlan) return <RemovalNotice notice={PLAN_REMOVED} />;
+    if (!floorPlan) return renderRemovalNotice('floorPlan');
 
     const { localPath } = floorPlan;
     const onImageError = () => setUnreadablePath(localPath);

@@ -6,7 +6,7 @@ import { canAddObservation, isReadOnly } from '../../domain/assignmentStatus.js'
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { SPACING } from '../../styles/tokens.js';
 
-// The hint has done its job once the plan has this many pins, and would only cover the plan.
+// From this pin count on, the hint is hidden so that it does not cover the plan.
 const MAX_HINTED_PIN_COUNT = 10;
 
 function getBrowsingHint(assignment, pinCount) {

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
+import { formatDraftTitle } from '../../domain/draftTitle.js';
 import { useDraftSummaries } from '../../store/drafts.js';
 import { usePlanDrawings } from '../../store/planDrawings.js';
 
 function createDraftPin({ observationId, title, pinX, pinY }) {
-  return { id: observationId, isDraft: true, title: title?.trim() || 'Untitled', pinX, pinY };
+  return { id: observationId, isDraft: true, title: formatDraftTitle(title), pinX, pinY };
 }
 
 /**

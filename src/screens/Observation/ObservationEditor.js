@@ -10,10 +10,10 @@ import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import {
   getDraftContent,
-  getPlacement,
   hasDifferentValues,
   parseInputs,
 } from '../../domain/observationContent.js';
+import { getPlacement } from '../../domain/placement.js';
 import { useCommand } from '../../hooks/useCommand.js';
 import { useFloorPlans } from '../../store/assignments.js';
 import { saveObservation } from '../../store/observations.js';
@@ -71,7 +71,7 @@ export function ObservationEditor({ initialState, routePlacement, showsErrorsIni
   const getDraft = () => createEdit(getDraftContent);
   const hasDraftFailed = useDraftStorage({ form, target, placement, hasChanges, getDraft, exit });
 
-  async function save() {
+  async function saveInputs() {
     const { result: observation } = await runSave(createEdit(parseInputs));
     if (!observation) return false;
     Keyboard.dismiss();
@@ -143,7 +143,7 @@ export function ObservationEditor({ initialState, routePlacement, showsErrorsIni
         target={target}
         hasDraftFailed={hasDraftFailed}
         isSaving={isSaving}
-        onSave={() => form.handleSubmit(() => exit.closeAfter(save), showErrors)()}
+        onSave={() => form.handleSubmit(() => exit.closeAfter(saveInputs), showErrors)()}
         onHeightChange={setFooterHeight}
       />
       <LeaveGuard

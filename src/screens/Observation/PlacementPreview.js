@@ -5,7 +5,7 @@ import { Button } from '../../components/Button.js';
 import { PlanCrop } from '../../components/FloorPlan/PlanCrop.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { NO_PLACEMENT } from '../../domain/observationContent.js';
+import { NO_PLACEMENT } from '../../domain/placement.js';
 import { createStylesHook } from '../../styles/theme.js';
 import { RADII, SPACING } from '../../styles/tokens.js';
 

@@ -42,7 +42,7 @@ function getBanner({ target, hasDraftFailed, isKeyboardVisible }) {
 }
 
 /**
- * Save and whatever stands in its way, visible at any scroll position and above the keyboard.
+ * The Save button and the reasons that block it, visible at any scroll position and above the keyboard.
  * `onHeightChange` receives the height that the footer covers while the keyboard is open.
  */
 export function SaveFooter({ control, target, hasDraftFailed, isSaving, onSave, onHeightChange }) {

@@ -39,7 +39,7 @@ export function useDraftStorage({ form, target, placement, hasChanges, getDraft,
 
   useEffect(() => {
     let timer = null;
-    function flush(options) {
+    function flushDraft(options) {
       clearTimeout(timer);
       timer = null;
       writeDraft(options);
@@ -48,14 +48,14 @@ export function useDraftStorage({ form, target, placement, hasChanges, getDraft,
       formState: { values: true },
       callback: () => {
         // The screens that list drafts are covered by the form and must not render while it is typed in.
-        timer ??= setTimeout(() => flush({ isSilent: true }), WRITE_INTERVAL_MS);
+        timer ??= setTimeout(() => flushDraft({ isSilent: true }), WRITE_INTERVAL_MS);
       },
     });
-    const unsubscribeFromAppState = appState.subscribe(() => flush());
+    const unsubscribeFromAppState = appState.subscribe(() => flushDraft());
     return () => {
       unsubscribeFromInputs();
       unsubscribeFromAppState();
-      flush({ isLeaving: true });
+      flushDraft({ isLeaving: true });
     };
   }, [appState, subscribe]);
 

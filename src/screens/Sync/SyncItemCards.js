@@ -34,7 +34,7 @@ export function FailedItemCard({ item, nowMs }) {
 }
 
 export function NotificationCard({ notification }) {
-  const [dismiss] = useCommand(dismissNotifications, DISMISS_FAILURE_MESSAGE);
+  const [runDismiss] = useCommand(dismissNotifications, DISMISS_FAILURE_MESSAGE);
   const openRecord = useOpenRecord(notification);
   const description = describeNotification(notification);
   return (
@@ -46,7 +46,7 @@ export function NotificationCard({ notification }) {
           icon="close"
           color="textSecondary"
           label={`Dismiss: ${description.title}`}
-          onPress={() => dismiss([notification.id])}
+          onPress={() => runDismiss([notification.id])}
         />
       }
       {...description}
@@ -55,7 +55,7 @@ export function NotificationCard({ notification }) {
 }
 
 export function DismissAllButton({ notifications }) {
-  const [dismiss] = useCommand(dismissNotifications, DISMISS_FAILURE_MESSAGE);
+  const [runDismiss] = useCommand(dismissNotifications, DISMISS_FAILURE_MESSAGE);
   const ids = notifications.map(({ id }) => id);
-  return <Button variant="link" label="Dismiss all" onPress={() => dismiss(ids)} />;
+  return <Button variant="link" label="Dismiss all" onPress={() => runDismiss(ids)} />;
 }

@@ -23,15 +23,15 @@ function describeActivity({ upload, phase, planDownloads }) {
 export function describeSyncStatus({ sync, session, unsyncedWork }) {
   const pendingCount = getPendingCount(unsyncedWork);
   const { failedCount, draftCount } = unsyncedWork;
-  const warn = (icon, title, detail) => ({ icon, tone: 'warning', title, detail });
+  const createWarning = (icon, title, detail) => ({ icon, tone: 'warning', title, detail });
 
   if (!sync.isOnline) {
     const detail = 'Keep working. Sync starts when you reconnect.';
     return { icon: 'cloud-offline', tone: 'neutral', title: 'You are offline', detail };
   }
   if (session.isErased)
-    return warn('person-remove', 'Your account was deleted', 'Nothing more can sync.');
-  if (session.isExpired) return warn('key', 'Sign in to sync');
+    return createWarning('person-remove', 'Your account was deleted', 'Nothing more can sync.');
+  if (session.isExpired) return createWarning('key', 'Sign in to sync');
   if (sync.isSyncing) return { tone: 'primary', ...describeActivity(sync) };
   if (failedCount > 0) {
     return {
@@ -41,16 +41,16 @@ export function describeSyncStatus({ sync, session, unsyncedWork }) {
     };
   }
   if (sync.failure) {
-    return warn(
+    return createWarning(
       'warning',
       'Sync did not finish',
       `${SYNC_FAILURE_MESSAGES[sync.failure]} Your work is safe on this phone.`,
     );
   }
   if (pendingCount > 0)
-    return warn('cloud-upload', `${formatCount(pendingCount, 'change')} waiting`);
+    return createWarning('cloud-upload', `${formatCount(pendingCount, 'change')} waiting`);
   if (Object.values(sync.planDownloads).some(({ status }) => status === 'failed')) {
-    return warn(
+    return createWarning(
       'cloud-download',
       'Some plans are not downloaded',
       'Sync again before you go offline.',

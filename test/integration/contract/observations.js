@@ -16,7 +16,9 @@ function defineStorageTests(createFixture) {
   test('returns a stored observation unchanged', async () => {
     const { client, buildObservation, addFloorPlan } = await createFixture();
     const observation = buildObservation({
-      ...{ floorPlanId: (await addFloorPlan()).id, pinX: 0.123456789, pinY: 1 },
+      floorPlanId: (await addFloorPlan()).id,
+      pinX: 0.123456789,
+      pinY: 1,
       note: "Tür „Süd“ 🔥\n'; <b>",
       drawing: [RECTANGLE],
       values: { width: 1.5, isSafe: false, tags: ['a', 'b'], due: '2027-03-23', room: null },

@@ -49,7 +49,7 @@ function isReplaced(edit, edits) {
 }
 
 /**
- * A notification excuses an edit only if the ledger holds a cause for it. Otherwise a phone could
+ * A notification accounts for an edit only if the ledger holds a cause for it. Otherwise a phone could
  * lose every edit and report each one as a conflict.
  */
 function isReported(edit, ledger, notifications) {

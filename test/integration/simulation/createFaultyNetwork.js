@@ -11,7 +11,7 @@ function createProblemResponse(status, code) {
 
 /**
  * One phone's connection to `server`. Each request waits until the schedule moves it, one hop at a
- * time. A request that the phone has given up on can still reach the server later.
+ * time. A request that the phone has abandoned can still reach the server later.
  */
 export function createFaultyNetwork(server) {
   const inTransit = new Set();

@@ -1,6 +1,6 @@
 import { pickTarget } from './schedules.js';
 
-export const OFFICE = { name: 'office' };
+const OFFICE = { name: 'office' };
 
 const SORT_ORDERS = {
   assignments: 'site_name',

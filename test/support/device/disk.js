@@ -45,15 +45,6 @@ export function createDisk() {
       requireSpace(file);
       documents.set(path, file);
     },
-    move(fromPath, toPath) {
-      const paths = listPaths(fromPath);
-      requireFile(paths[0], fromPath);
-      for (const path of paths) {
-        const file = documents.get(path);
-        documents.delete(path);
-        documents.set(`${toPath}${path.slice(fromPath.length)}`, file);
-      }
-    },
     remove(path) {
       for (const filePath of listPaths(path)) documents.delete(filePath);
     },

@@ -1,4 +1,4 @@
-/** Makes named operations, such as `files.move` or `secureStore.getItem`, reject on demand. */
+/** Makes named operations, such as `files.remove` or `secureStore.getItem`, reject on demand. */
 export function createFailureSwitches() {
   const remainingCounts = new Map();
 

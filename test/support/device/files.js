@@ -12,8 +12,6 @@ export function createFileOperations(disk, fileTransport) {
       disk.write(path, disk.readUri(sourceUri));
       disk.removeFromCache(sourceUri);
     },
-    move: (fromPath, toPath) =>
-      disk.move(removeTrailingSlash(fromPath), removeTrailingSlash(toPath)),
     remove: (path) => disk.remove(removeTrailingSlash(path)),
     list(directoryPath) {
       const directory = removeTrailingSlash(directoryPath);

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { projectPoint } from '../../src/domain/geometry.js';
-import { openAssignment, TITLE_LABEL, waitUntilFormCloses } from './observationForm.js';
-import { createTestServer, pressButton, renderSignedInApp, typeText } from './renderApp.js';
-import { getImageFrame, getScreenRect, layOutViewport, tapViewport } from './viewport.js';
+import { createAssignmentServer, openAssignment } from './assignmentSteps.js';
+import { pressButton } from './controls.js';
+import { renderSignedInApp } from './renderApp.js';
+import { getImageFrame, getScreenRect, layOutViewport, tapViewport } from './viewportSteps.js';
 
 // Plans are listed by createdAt, which two records added in the same millisecond would share.
 const FIRST_PLAN_CREATED_AT = '2020-01-01T00:00:00.000Z';
@@ -14,10 +15,9 @@ export function createPlanServer({
   status = 'in_progress',
   planFields,
 } = {}) {
-  const server = createTestServer();
-  const { office } = server;
-  const templateId = office.addTemplate({ fields }).id;
-  const assignmentId = office.addAssignment({ templateId, status }).id;
+  const fixture = createAssignmentServer({ fields, status });
+  const { office } = fixture;
+  const assignmentId = fixture.assignment.id;
   const floorPlans = [
     office.addFloorPlan({
       assignmentId,
@@ -30,7 +30,7 @@ export function createPlanServer({
   const observations = pins.map((pin) =>
     office.addObservation({ assignmentId, floorPlanId: floorPlans[0].id, ...pin }),
   );
-  return { server, office, assignmentId, floorPlans, observations };
+  return { ...fixture, assignmentId, floorPlans, observations };
 }
 
 export async function openPlanCard() {
@@ -65,12 +65,6 @@ export function getPinTip(pin) {
 export async function tapPin(pin) {
   const { x, y, width, height } = getScreenRect(pin);
   await tapViewport([x + width / 2, y + height / 2]);
-}
-
-export async function saveForm(title) {
-  if (title) await typeText(TITLE_LABEL, title);
-  await pressButton('Save observation');
-  await waitUntilFormCloses();
 }
 
 /** Resolves to the observation `number` as the server holds it once the phone has synced. */

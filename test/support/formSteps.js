@@ -1,24 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createTestServer, pressButton, renderSignedInApp } from './renderApp.js';
+import { renderAssignment } from './assignmentSteps.js';
+import { pressButton, typeText } from './controls.js';
 
 export const TITLE_LABEL = 'Title, required';
-
-/** Signs in and opens an assignment that has one plan, a template of `fields` and `observations`. */
-export async function renderAssignment({ fields = [], observations = [], status } = {}) {
-  const server = createTestServer();
-  const { office } = server;
-  const template = office.addTemplate({ fields });
-  const assignment = office.addAssignment({ templateId: template.id, status: status ?? 'planned' });
-  const floorPlan = office.addFloorPlan({ assignmentId: assignment.id });
-  const addedObservations = observations.map((observation) =>
-    office.addObservation({ assignmentId: assignment.id, ...observation }),
-  );
-  const app = await renderSignedInApp({ server });
-  await openAssignment();
-  return { ...app, office, template, assignment, floorPlan, observations: addedObservations };
-}
-
-export const openAssignment = () => pressButton(/^Harbour Point/);
 
 export async function openNewForm() {
   await pressButton('Add observation');
@@ -55,4 +39,17 @@ export function listDrafts({ device }) {
 
 export function waitForDraft(app, expectedContent) {
   return waitFor(() => expect(listDrafts(app)).toMatchObject([expectedContent]));
+}
+
+export async function saveForm(title) {
+  if (title) await typeText(TITLE_LABEL, title);
+  await pressButton('Save observation');
+  await waitUntilFormCloses();
+}
+
+/** Presses Back, then the button `choice` of the sheet that asks about unsaved changes. */
+export async function leaveForm(choice) {
+  await pressButton('Back');
+  if (choice) await pressButton(choice);
+  await waitUntilFormCloses();
 }

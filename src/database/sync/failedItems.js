@@ -17,31 +17,3 @@ export function listFailedItems(database) {
     JOIN assignments a ON a.id = coalesce(o.assignment_id, d.assignment_id, failed.id)
     ORDER BY a.site_name, o.number, failed.type, failed.id`);
 }
-
-export function listNotifications(database) {
-  return database.selectAll(`
-    SELECT n.*, a.id AS assignment_id, o.id AS observation_id,
-      o.id IS NOT NULL AND o.deleted_at IS NULL AS is_observation_present
-    FROM notifications n
-    LEFT JOIN assignments a ON a.id = n.details_json ->> 'assignmentId'
-    LEFT JOIN observations o ON o.id = n.details_json ->> 'observationId'
-    ORDER BY n.id DESC`);
-}
-
-export function deleteNotifications(database, ids) {
-  return database.write(['notifications'], (transaction) =>
-    transaction.execute(
-      'DELETE FROM notifications WHERE id IN (SELECT value FROM json_each($ids))',
-      {
-        ids,
-      },
-    ),
-  );
-}
-
-/** A queued request takes precedence over one that was sent earlier. */
-export function getLatestDeletionRequest(database) {
-  return database.selectFirst(
-    'SELECT * FROM deletion_requests ORDER BY status NULLS FIRST LIMIT 1',
-  );
-}

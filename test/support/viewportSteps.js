@@ -61,7 +61,7 @@ function getCurrentStyle(element) {
 }
 
 /** Applies the offsets and transforms from `element` up to the viewport. All scale from top left. */
-export function getScreenPoint(element, [localX, localY]) {
+function getScreenPoint(element, [localX, localY]) {
   let [x, y] = [localX, localY];
   for (let node = element; node.props.testID !== 'viewport'; node = node.parent) {
     if (typeof node.type !== 'string') continue;

@@ -1,8 +1,10 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { openAssignment } from '../support/assignmentSteps.js';
+import { findButton, pressButton } from '../support/controls.js';
 import { createJpegBytes } from '../support/imageFixtures.js';
-import { pressButton, renderApp, renderSignedInApp } from '../support/renderApp.js';
-import { INCLUDING_HIDDEN, layOutViewport } from '../support/viewport.js';
+import { renderApp, renderSignedInApp } from '../support/renderApp.js';
+import { INCLUDING_HIDDEN, layOutViewport } from '../support/viewportSteps.js';
 
 async function pullToRefresh(app) {
   const { refreshControl } = (await screen.findByTestId('assignment-list')).props;
@@ -33,12 +35,12 @@ test('acceptance check 2: a new assignment shows as Planned after a refresh, and
 
   await pullToRefresh(app);
 
-  expect(await screen.findByRole('button', { name: /^Harbour Point/ })).toBeOnTheScreen();
+  expect(await findButton(/^Harbour Point/)).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Planned' })).toBeOnTheScreen();
 
   await app.goOffline();
   await app.restart();
-  await pressButton(/^Harbour Point/);
+  await openAssignment();
   await pressButton(/^Level 1 plan/);
 
   expect(app.device.disk.readUri(await findDisplayedPlanUri()).bytes).toEqual(imageBytes);

@@ -1,0 +1,1 @@
+export const formatDraftTitle = (title) => title?.trim() || 'Untitled observation';
