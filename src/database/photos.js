@@ -77,11 +77,12 @@ export function failPhotoProcessing(database, { id, reason }) {
   );
 }
 
-export function requeueUnprocessedPhotos(database) {
-  return database.write(['photos'], (transaction) =>
-    transaction.execute(
-      `UPDATE photos SET ${SET_PENDING} WHERE sync_state <> 'synced' AND is_processing`,
-    ),
+/** Runs at every launch, where a write without effect would repeat the assignment list's query. */
+export async function requeueUnprocessedPhotos(database) {
+  const isUnprocessed = "sync_state <> 'synced' AND is_processing";
+  if (!(await database.selectFirst(`SELECT id FROM photos WHERE ${isUnprocessed}`))) return;
+  await database.write(['photos'], (transaction) =>
+    transaction.execute(`UPDATE photos SET ${SET_PENDING} WHERE ${isUnprocessed}`),
   );
 }
 

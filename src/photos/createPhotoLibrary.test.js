@@ -197,6 +197,15 @@ describe('a failed resize', () => {
 });
 
 describe('resumeProcessing', () => {
+  test('writes to no table when no photo awaits processing', async () => {
+    const handleWrite = jest.fn();
+    database.subscribe(handleWrite);
+
+    await library.resumeProcessing();
+
+    expect(handleWrite).not.toHaveBeenCalled();
+  });
+
   test('resizes a photo after a kill during its resize and the loss of the cache', async () => {
     const resize = suspendResize();
     await addPhoto();
