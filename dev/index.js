@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createDeviceServices } from '../src/platform/createDeviceServices.js';
 import { registerApp } from '../src/registerApp.js';
 import { createPreviewServices } from './preview/createPreviewServices.js';
+import { suppressClickAfterLongPress } from './preview/suppressClickAfterLongPress.js';
 
 const API_PORT = process.env.EXPO_PUBLIC_DEV_API_PORT;
 
@@ -15,5 +16,6 @@ if (Platform.OS !== 'web') {
   // This is the sign-in popup. It must not start the app: only one tab can open the database.
   maybeCompleteAuthSession();
 } else {
+  suppressClickAfterLongPress();
   createPreviewServices(`http://${location.hostname}:${API_PORT}`).then(registerApp);
 }
