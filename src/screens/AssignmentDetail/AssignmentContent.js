@@ -81,6 +81,7 @@ export function AssignmentContent({ assignment, floorPlans, observations }) {
       data={matches}
       renderItem={renderItem}
       keyExtractor={getObservationKey}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
