@@ -40,6 +40,18 @@ test('restores the pin and the title of a new observation after a kill', async (
   ]);
 });
 
+test('returns to the plan after saving the draft offered at launch', async () => {
+  const app = await renderPinnedForm();
+  await waitForDraft(app, { title: 'Loose handrail' });
+  await app.restart();
+
+  await pressButton(/^Loose handrail/);
+  await pressButton('Save observation');
+
+  expect(await screen.findByTestId('viewport')).toBeOnTheScreen();
+  expect(screen.getByText('Ground floor')).toBeOnTheScreen();
+});
+
 test('asks before leaving a form that holds only a drawing', async () => {
   await renderAssignment();
   await openGroundFloor();

@@ -22,7 +22,12 @@ export function AssignmentListHeader({ assignments }) {
         />
       )}
       {draftAssignment && (
-        <DraftCard draft={newestDraft} context={draftAssignment.siteName} style={styles.item} />
+        <DraftCard
+          draft={newestDraft}
+          context={draftAssignment.siteName}
+          restoresStack
+          style={styles.item}
+        />
       )}
     </View>
   );
