@@ -29,7 +29,13 @@ export function DrawingHeader({ title, editor, isSaving = false, onCancel, onSav
   return (
     <View style={[styles.header, style]}>
       <Button variant="link" isCompact label="Cancel" onPress={requestCancel} />
-      <Text variant="rowTitle" role="heading" numberOfLines={1} style={styles.title}>
+      <Text
+        variant="rowTitle"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.title}
+      >
         {title}
       </Text>
       <Button

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
@@ -38,6 +38,7 @@ function Cover({ assignment }) {
 export const AssignmentCard = memo(function AssignmentCard({ assignment, nowMs }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const { id, siteName, building, observationCount } = assignment;
   const dueDate = describeDueDate(assignment, nowMs);
   const badges = getAssignmentBadges(assignment);
@@ -59,10 +60,10 @@ export const AssignmentCard = memo(function AssignmentCard({ assignment, nowMs }
       <View style={styles.body}>
         <View style={styles.nameRow}>
           <View style={styles.names}>
-            <Text variant="rowTitle" numberOfLines={2}>
+            <Text variant="rowTitle" numberOfLines={Math.ceil(2 * fontScale)}>
               {siteName}
             </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" numberOfLines={Math.ceil(fontScale)}>
               {building}
             </Text>
           </View>
