@@ -41,7 +41,7 @@ export function SignOutSheet({ unsyncedWork, onClose }) {
     <DiscardWorkSheet
       unsyncedWork={unsyncedWork}
       title={getWarningTitle(pendingCount)}
-      message={`Signing out removes ${work} from this phone. They cannot be recovered.`}
+      message={`Signing out removes ${work} from this phone. This cannot be undone.`}
       safeAction={!isErased && { label: safeLabel, onPress: showUnsyncedWork }}
       continueLabel="Sign out anyway"
       discardLabel="Delete and sign out"
