@@ -62,6 +62,7 @@ test('pending work', async ({ page, phone, server }) => {
   await openSite(page, SITE_NAME);
   await getButton(page, 'Add observation').tap();
   await takePhoto(page);
+  await expect(getButton(page, 'Photo 1')).toBeVisible();
   await goBack(page);
   await getButton(page, 'Keep draft').tap();
   await keepDraft(page, 'Damp patch above the window');

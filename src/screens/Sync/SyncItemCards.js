@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
 import { ItemCard } from '../../components/ItemCard.js';
 import { useCommand } from '../../hooks/useCommand.js';
 import { useSyncNow } from '../../hooks/useSyncNow.js';
 import { dismissNotifications } from '../../store/syncItems.js';
+import { SPACING } from '../../styles/tokens.js';
 import { describeFailedItem, describeNotification } from './describeSyncItems.js';
 
 const DISMISS_FAILURE_MESSAGE = 'That could not be dismissed. Try again.';
@@ -47,6 +49,7 @@ export function NotificationCard({ notification }) {
           color="textSecondary"
           label={`Dismiss: ${description.title}`}
           onPress={() => runDismiss([notification.id])}
+          style={styles.dismissButton}
         />
       }
       {...description}
@@ -59,3 +62,7 @@ export function DismissAllButton({ notifications }) {
   const ids = notifications.map(({ id }) => id);
   return <Button variant="link" label="Dismiss all" onPress={() => runDismiss(ids)} />;
 }
+
+const styles = StyleSheet.create({
+  dismissButton: { marginLeft: -SPACING.xs, marginRight: -SPACING.md },
+});
