@@ -36,6 +36,20 @@ test('restores the unsaved edit of an observation after a kill', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Near the lift');
 });
 
+test('discards a restored draft from its banner', async () => {
+  const app = await renderNewForm();
+  await typeText(TITLE_LABEL, 'Loose handrail');
+  await waitForDraft(app, { title: 'Loose handrail' });
+  await app.restart();
+  await pressButton(/^Loose handrail/);
+
+  await pressButton('Discard');
+  await pressButton('Discard draft');
+
+  await findButton('Add observation');
+  expect(listDrafts(app)).toEqual([]);
+});
+
 test('stores the last keystroke when the app moves to the background', async () => {
   const app = await renderNewForm();
   await typeText(TITLE_LABEL, 'Loose');

@@ -4,10 +4,10 @@ import { Keyboard } from 'react-native';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet.js';
 import { formatCount } from '../../domain/text.js';
 import { useCommand } from '../../hooks/useCommand.js';
-import { discardDraft, saveDraft } from '../../store/drafts.js';
+import { saveDraft } from '../../store/drafts.js';
+import { useDraftDiscard } from './useDraftDiscard.js';
 
 const KEEP_FAILURE = 'The draft could not be stored. Free some storage and try again.';
-const DISCARD_FAILURE = 'The draft could not be discarded. Try again.';
 
 function describeChoice({ isNew, number }, photoCount) {
   const draftText = 'A draft stays on this phone and is not sent to the office until you save it.';
@@ -20,7 +20,7 @@ function describeChoice({ isNew, number }, photoCount) {
 export function LeaveGuard({ target, hasChanges, photoCount, getDraft, exit }) {
   const [blockedAction, setBlockedAction] = useState(null);
   const [runKeep] = useCommand(saveDraft, KEEP_FAILURE);
-  const [runDiscard] = useCommand(discardDraft, DISCARD_FAILURE);
+  const runDiscard = useDraftDiscard(target.observationId);
 
   const needsDecision = hasChanges && !target.isAssignmentRemoved;
   usePreventRemove((needsDecision || exit.isClosing) && !exit.isConfirmed, ({ data }) => {
@@ -43,11 +43,7 @@ export function LeaveGuard({ target, hasChanges, photoCount, getDraft, exit }) {
       message={describeChoice(target, photoCount)}
       actions={[
         { label: 'Keep draft', onPress: () => leaveAfter(() => runKeep(getDraft())) },
-        {
-          label: 'Discard',
-          variant: 'danger',
-          onPress: () => leaveAfter(() => runDiscard(target.observationId)),
-        },
+        { label: 'Discard', variant: 'danger', onPress: () => leaveAfter(runDiscard) },
       ]}
       cancelLabel="Continue editing"
       onCancel={() => setBlockedAction(null)}

@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useDispatch } from 'react-redux';
-import { Banner } from '../../components/Banner.js';
 import { FieldList } from '../../components/Form/FieldList.js';
 import { PhotoStrip } from '../../components/Photo/PhotoStrip.js';
 import { Screen } from '../../components/Screen.js';
@@ -23,6 +22,7 @@ import { CONTENT_COLUMN, SPACING } from '../../styles/tokens.js';
 import { LeaveGuard } from './LeaveGuard.js';
 import { ObservationHeader } from './ObservationHeader.js';
 import { PlacementPreview } from './PlacementPreview.js';
+import { RestoredDraftBanner } from './RestoredDraftBanner.js';
 import { SaveFooter } from './SaveFooter.js';
 import { useDraftStorage } from './useDraftStorage.js';
 import { useEditTarget } from './useEditTarget.js';
@@ -106,12 +106,7 @@ export function ObservationEditor({ initialState, routePlacement, showsErrorsIni
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {isRestored && (
-            <Banner
-              icon="document-text-outline"
-              tone="primary"
-              message="Draft restored. It is not saved yet."
-              style={styles.banner}
-            />
+            <RestoredDraftBanner target={target} photoCount={draftPhotoCount} exit={exit} />
           )}
           <PlacementPreview
             control={form.control}
@@ -159,7 +154,6 @@ export function ObservationEditor({ initialState, routePlacement, showsErrorsIni
 
 const styles = StyleSheet.create({
   content: { ...CONTENT_COLUMN, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
-  banner: { marginBottom: SPACING.md },
   photos: { marginTop: SPACING.lg },
   templateName: { marginTop: SPACING.xl, marginBottom: -SPACING.xs },
 });
