@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { IconText } from '../../components/IconText.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
@@ -6,13 +6,17 @@ import { Text } from '../../components/Text.js';
 import { formatCount, formatCounts } from '../../domain/text.js';
 import { SPACING } from '../../styles/tokens.js';
 
+// Multiplied by the font scale, so that the cards stack before a title would break inside its word.
+const MIN_CARD_WIDTH = 120;
+
 function CountCard({ count, noun, title }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card
       accessible
       role="group"
       aria-label={formatCount(count, `pending ${noun}`)}
-      style={styles.card}
+      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
     >
       <Text variant="heading">{count}</Text>
       <Text variant="caption" color="textSecondary">
@@ -54,6 +58,6 @@ export function PendingCounts({ unsyncedWork }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  card: { flexGrow: 1, flexBasis: 120, padding: 14 },
+  card: { flexGrow: 1, padding: 14 },
   note: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
 });
