@@ -5,14 +5,14 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** A single-choice row of `options`, each `{ value, label }`. */
-export function FilterChips({ label, options, value, onChange, style }) {
+export function FilterChips({ label, options, value, onChange, ...scrollProps }) {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={style}
+      {...scrollProps}
     >
       <View role="radiogroup" aria-label={label} style={styles.row}>
         {options.map((option) => {

@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { FilterChips } from '../../components/FilterChips.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { TabHeader } from '../../components/TabHeader.js';
 import { ASSIGNMENT_STATUSES, STATUS_LABELS } from '../../domain/assignmentStatus.js';
 import { useAssignmentSummaries } from '../../store/assignments.js';
+import { SPACING } from '../../styles/tokens.js';
 import { AssignmentList } from './AssignmentList.js';
 import { AssignmentsSkeleton } from './AssignmentsSkeleton.js';
 
@@ -33,6 +35,8 @@ export function AssignmentsScreen() {
               options={STATUS_OPTIONS}
               value={filter.statusFilter}
               onChange={(statusFilter) => setFilter({ ...filter, statusFilter })}
+              style={styles.chips}
+              contentContainerStyle={styles.chipsContent}
             />
           </>
         )}
@@ -49,3 +53,8 @@ export function AssignmentsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { marginHorizontal: -SPACING.lg },
+  chipsContent: { paddingHorizontal: SPACING.lg },
+});

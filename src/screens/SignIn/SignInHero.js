@@ -7,7 +7,7 @@ import { useColors } from '../../styles/theme.js';
 const PLAN_ASPECT_RATIO = 1900 / 1100;
 const PINS = [
   { number: 1, severity: 'high', left: '50.5%', bottom: '58.5%' },
-  { number: 2, severity: 'medium', left: '42%', bottom: '77%' },
+  { number: 2, severity: 'medium', left: '39%', bottom: '70%' },
   { number: 3, severity: 'low', left: '62%', bottom: '45%' },
 ];
 
