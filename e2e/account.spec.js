@@ -1,7 +1,7 @@
+import { openAssignment } from './support/assignmentSteps.js';
+import { getButton, openTab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { SITE_NAME } from './support/formSteps.js';
-import { getButton } from './support/photoSteps.js';
-import { editObservation, openSite, openTab, requestDataDeletion } from './support/workSteps.js';
+import { editObservation, requestDataDeletion } from './support/workSteps.js';
 
 test.beforeEach(async ({ phone }) => {
   await phone.signIn();
@@ -19,7 +19,7 @@ test('acceptance check 10: a deletion in PostgreSQL removes an observation that 
 
   await phone.setOnline(true);
   await phone.waitUntilSynced();
-  await openSite(page, SITE_NAME);
+  await openAssignment(page);
 
   await expect(getButton(page, /^Observation 6,/)).toBeVisible();
   await expect(getButton(page, /^Observation 7,/)).toBeHidden();

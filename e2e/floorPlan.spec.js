@@ -1,17 +1,16 @@
+import { getButton, getVisible } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import {
-  getButton,
   getDistance,
   getPin,
   getPinTip,
   getPlanImage,
   getPlanPoint,
-  getVisible,
   openPlan,
   saveConditionForm,
   tapPin,
-  waitUntilPlanRests,
-} from './support/floorPlan.js';
+  waitUntilPlanIsStable,
+} from './support/planSteps.js';
 import { getPointIn } from './support/touch.js';
 
 const TOLERANCE_PX = 2;
@@ -33,7 +32,7 @@ async function zoomAndPan(page, touch) {
   const fittedWidth = await getPlanWidth(page);
   await touch.pinch({ x: 170, y: 360 }, 40, 300);
   await touch.drag({ x: 260, y: 420 }, { x: 190, y: 370 });
-  await waitUntilPlanRests(page);
+  await waitUntilPlanIsStable(page);
   expect(await getPlanWidth(page)).toBeGreaterThan(3 * fittedWidth);
 }
 
@@ -95,7 +94,7 @@ test.describe('on a plan without pins', () => {
     await touch.drag(await getPlanPoint(page, 0.45, 0.45), await getPlanPoint(page, 0.55, 0.55));
 
     await touch.pinch(await getPlanPoint(page, 0.48, 0.52), 40, 300);
-    await waitUntilPlanRests(page);
+    await waitUntilPlanIsStable(page);
 
     const strokeCenter = await getPointIn(getVisible(page, 'drawing-path'));
     expectSamePoint(strokeCenter, await getPlanPoint(page, 0.5, 0.5));
@@ -106,7 +105,7 @@ test.describe('on a plan without pins', () => {
     await getButton(page, 'Draw').tap();
 
     await touch.pinch({ x: 170, y: 360 }, 40, 300);
-    await waitUntilPlanRests(page);
+    await waitUntilPlanIsStable(page);
 
     expect(await getPlanWidth(page)).toBeGreaterThan(3 * fittedWidth);
     await expect(getButton(page, 'Undo')).toBeDisabled();
@@ -118,7 +117,7 @@ test.describe('on a plan without pins', () => {
     const originalCenter = await getPlanPoint(page, 0.5, 0.5);
 
     await touch.moveFingers(getFingers(350), getFingers(450));
-    await waitUntilPlanRests(page);
+    await waitUntilPlanIsStable(page);
 
     expect((await getPlanPoint(page, 0.5, 0.5)).y).toBeGreaterThan(originalCenter.y + 50);
     await expect(getButton(page, 'Undo')).toBeDisabled();
@@ -128,7 +127,7 @@ test.describe('on a plan without pins', () => {
     const focalPoint = await getPlanPoint(page, 0.4, 0.3);
 
     await touch.pinch(focalPoint, 40, 200);
-    await waitUntilPlanRests(page);
+    await waitUntilPlanIsStable(page);
 
     expectSamePoint(await getPlanPoint(page, 0.4, 0.3), focalPoint);
   });
@@ -153,7 +152,7 @@ test.describe('on a plan with pins', () => {
     const { width } = await getPin(page, 7).boundingBox();
 
     await touch.pinch(await getPinTip(page, 7), 30, 320);
-    await waitUntilPlanRests(page);
+    await waitUntilPlanIsStable(page);
 
     expect((await getPin(page, 7).boundingBox()).width).toBeCloseTo(width);
     expectSamePoint(await getPinTip(page, 7), await getPlanPoint(page, 0.485, 0.424));
@@ -161,13 +160,13 @@ test.describe('on a plan with pins', () => {
 
   test('moves a pin out from under its preview', async ({ page, touch }) => {
     await touch.pinch(await getPlanPoint(page, 0.45, 0.02), 30, 280);
-    await waitUntilPlanRests(page);
+    await waitUntilPlanIsStable(page);
     const coveredTip = await getPinTip(page, 7);
 
     await tapPin(page, touch, 7);
     const preview = page.getByRole('region', { name: 'Observation 7' });
     await expect(preview).toBeVisible();
-    await waitUntilPlanRests(page);
+    await waitUntilPlanIsStable(page);
 
     const previewTop = (await preview.boundingBox()).y;
     expect(coveredTip.y).toBeGreaterThan(previewTop);

@@ -5,7 +5,7 @@ import {
   getPlanPoint,
   openPlan,
   saveConditionForm,
-} from './support/floorPlan.js';
+} from './support/planSteps.js';
 
 test('records a pin offline, syncs it into PostgreSQL and shows it after a restart', async ({
   page,

@@ -1,13 +1,7 @@
+import { openAssignment, openObservation, SITE_NAME } from './support/assignmentSteps.js';
+import { getButton, getRadio } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  fillRequiredAnswers,
-  getRadio,
-  getTitleInput,
-  openAssignment,
-  openPinnedForm,
-  SITE_NAME,
-} from './support/formSteps.js';
-import { getButton, openObservation } from './support/photoSteps.js';
+import { fillRequiredAnswers, getTitleInput, openPinnedForm } from './support/formSteps.js';
 
 const TITLE = 'Door wedged open';
 

@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
+import { openAssignment, openObservation } from './support/assignmentSteps.js';
+import { getButton, openTab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { findViewerImage, getButton, openObservation, takePhoto } from './support/photoSteps.js';
+import { findViewerImage, takePhoto } from './support/photoSteps.js';
 import { getPointIn } from './support/touch.js';
 
 const CLINIC_PHOTOS_SQL = `
@@ -31,11 +33,11 @@ test('acceptance check 7: photos taken offline reach the database and the media 
 }) => {
   await phone.signIn();
   await phone.setOnline(false);
-  await getButton(page, /^Canal Street Clinic/).tap();
+  await openAssignment(page, 'Canal Street Clinic');
   await createObservationWithPhoto(page, 'Loose handrail');
   await createObservationWithPhoto(page, 'Damp ceiling');
   await getButton(page, 'Back').tap();
-  await page.getByRole('tab', { name: /^Sync/ }).tap();
+  await openTab(page, 'Sync');
   await expect(page.getByLabel('2 pending photos')).toBeVisible();
 
   await phone.setOnline(true);

@@ -1,6 +1,6 @@
 import { captureState } from '../support/captureState.js';
+import { getButton } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
-import { getButton } from '../support/photoSteps.js';
 
 test('splash', async ({ page, phone }) => {
   // The app waits for its database, which runs in a worker in the browser.

@@ -1,17 +1,10 @@
 import { NEW_INSPECTOR_LOGIN } from '../../dev/seed/logins.js';
+import { openAssignment, SITE_NAME } from '../support/assignmentSteps.js';
 import { captureState } from '../support/captureState.js';
+import { getButton, goBack, openTab } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
-import { SITE_NAME } from '../support/formSteps.js';
-import { getButton } from '../support/photoSteps.js';
-import {
-  addObservation,
-  goBack,
-  holdRequests,
-  keepDraft,
-  openSite,
-  openTab,
-  waitUntilToastHides,
-} from '../support/workSteps.js';
+import { holdRequests } from '../support/holdRequests.js';
+import { addObservation, keepDraft, waitUntilToastHides } from '../support/workSteps.js';
 
 const LONG_SITE_NAME = `${SITE_NAME} ${'and the Quayside Conference Centre '.repeat(4)}`.slice(
   0,
@@ -43,7 +36,7 @@ test('list', async ({ page, phone }) => {
   await getButton(page, 'Show all assignments').tap();
 
   await phone.setOnline(false);
-  await openSite(page, SITE_NAME);
+  await openAssignment(page);
   await addObservation(page, 'Extinguisher past its service date');
   await keepDraft(page, 'Damp patch above the window');
   await waitUntilToastHides(page);
@@ -59,17 +52,17 @@ test('detail', async ({ page, phone, server }) => {
   await phone.signIn();
   await phone.waitUntilSynced();
 
-  await openSite(page, 'Canal Street');
+  await openAssignment(page, 'Canal Street');
   await expect(page.getByText('No floor plans')).toBeVisible();
   await captureState(page, 'detail-no-plans');
   await goBack(page);
 
-  await openSite(page, 'Elmfield');
+  await openAssignment(page, 'Elmfield');
   await expect(getButton(page, 'Start inspection')).toBeVisible();
   await captureState(page, 'detail-planned-no-observations');
   await goBack(page);
 
-  await openSite(page, SITE_NAME);
+  await openAssignment(page);
   await expect(getButton(page, 'Mark complete')).toBeVisible();
   await captureState(page, 'detail-in-progress');
 
@@ -83,7 +76,7 @@ test('detail', async ({ page, phone, server }) => {
   await captureState(page, 'detail-completion-confirmed');
   await getButton(page, 'Back to assignments').tap();
   await page.getByRole('radio', { name: 'Completed' }).tap();
-  await openSite(page, SITE_NAME);
+  await openAssignment(page);
   await expect(getButton(page, 'Reopen')).toBeVisible();
   await captureState(page, 'detail-completed');
 });
@@ -92,7 +85,7 @@ test('blocked completion and reassignment', async ({ page, phone, server }) => {
   await server.query(`UPDATE observations SET template_values = '{}' WHERE number = 6`);
   await phone.signIn();
   await phone.waitUntilSynced();
-  await openSite(page, SITE_NAME);
+  await openAssignment(page);
   await keepDraft(page, 'Damp patch above the window');
   await waitUntilToastHides(page);
   await getButton(page, 'Mark complete').tap();
@@ -106,7 +99,7 @@ test('blocked completion and reassignment', async ({ page, phone, server }) => {
   await phone.restart();
   await phone.waitUntilSynced();
   await openTab(page, 'Assignments');
-  await openSite(page, SITE_NAME);
+  await openAssignment(page);
   await expect(page.getByText(/^This is no longer assigned to you/)).toBeVisible();
   await captureState(page, 'detail-no-longer-assigned');
 });
@@ -124,7 +117,7 @@ test('long text', async ({ page, phone, server }) => {
   await page.getByRole('radio', { name: 'In progress' }).tap();
   await captureState(page, 'assignments-long-text');
 
-  await openSite(page, SITE_NAME);
+  await openAssignment(page);
   await expect(getButton(page, 'Mark complete')).toBeVisible();
   await captureState(page, 'detail-long-text');
   await getButton(page, 'Search observations').tap();

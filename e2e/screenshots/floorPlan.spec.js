@@ -1,15 +1,14 @@
 import { captureState } from '../support/captureState.js';
+import { getButton, getVisible } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
 import {
-  getButton,
   getPlanPoint,
-  getVisible,
   insertPins,
   openPlan,
   openPlanCard,
   tapPin,
-  waitUntilPlanRests,
-} from '../support/floorPlan.js';
+  waitUntilPlanIsStable,
+} from '../support/planSteps.js';
 import { getPointIn } from '../support/touch.js';
 
 const LONG_SITE_NAME = 'Canal Street Clinic and the Royal United Hospitals Community Diagnostic '
@@ -23,7 +22,7 @@ const getViewportPoint = (page, x, y) => getPointIn(getVisible(page, 'viewport')
 
 async function zoomIn(page, touch) {
   await touch.pinch(await getPlanPoint(page, 0.42, 0.48), 60, 230);
-  await waitUntilPlanRests(page);
+  await waitUntilPlanIsStable(page);
 }
 
 // Chromium ignores a tap that closely follows a fast drag, so the controls are clicked.
@@ -35,7 +34,7 @@ async function drawShape(page, touch, { tool, color, points }) {
 
 async function waitForPreview(page) {
   await expect(page.getByRole('region', { name: /^Observation/ })).toContainText(/ at \d\d:\d\d/);
-  await waitUntilPlanRests(page);
+  await waitUntilPlanIsStable(page);
 }
 
 async function openLevel1({ page, phone }) {
@@ -117,13 +116,13 @@ test('moving a pin', async ({ page, phone, touch }) => {
   await getButton(page, 'Edit').tap();
   await getButton(page, 'Edit on plan').tap();
   await touch.tap(await getViewportPoint(page, 0.75, 0.55));
-  await waitUntilPlanRests(page);
+  await waitUntilPlanIsStable(page);
   await captureState(page, 'plan-moving-pin');
 
   await getButton(page, /Change level$/).tap();
   await page.getByRole('radio', { name: /^Basement/ }).tap();
   await getButton(page, 'Place pin').tap();
-  await waitUntilPlanRests(page);
+  await waitUntilPlanIsStable(page);
   await captureState(page, 'plan-moving-level');
 });
 
@@ -183,7 +182,7 @@ test('the plan of a completed assignment', async ({ page, phone, server, touch }
   await captureState(page, 'plan-downloading');
 
   await heldRoutes[0].continue();
-  await waitUntilPlanRests(page);
+  await waitUntilPlanIsStable(page);
   await captureState(page, 'plan-read-only');
 
   await tapPin(page, touch, 1);

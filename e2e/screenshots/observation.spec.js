@@ -1,15 +1,14 @@
-import { captureState } from '../support/captureState.js';
+import { addFieldDefaults } from '../../dev/seed/fieldDefaults.js';
+import { openAssignment, openObservation, SITE_NAME } from '../support/assignmentSteps.js';
+import { captureAtText, captureState } from '../support/captureState.js';
+import { getButton, getRadio } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
 import {
   fillRequiredAnswers,
-  getRadio,
   getTitleInput,
-  openAssignment,
+  openLevel1Plan,
   openPinnedForm,
-  openPlan,
-  SITE_NAME,
 } from '../support/formSteps.js';
-import { getButton, openObservation } from '../support/photoSteps.js';
 import { getPointIn } from '../support/touch.js';
 
 const LONG_TITLE =
@@ -23,21 +22,7 @@ const LONG_FIELDS = [
   { type: 'choice', options: ['Not applicable', 'Satisfactory', 'Needs repair', 'Replace'] },
   { type: 'choice', options: [LONG_TITLE, 'None'] },
   { type: 'multichoice', options: [LONG_TITLE, 'None'] },
-].map((field, index) => ({
-  key: `item${index}`,
-  label: LONG_LABEL,
-  required: false,
-  options: null,
-  min: null,
-  max: null,
-  maxLength: null,
-  ...field,
-}));
-
-async function captureAtText(page, text, name) {
-  await expect(page.getByText(text)).toBeVisible();
-  await captureState(page, name);
-}
+].map((field, index) => addFieldDefaults({ key: `item${index}`, label: LONG_LABEL, ...field }));
 
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
@@ -84,7 +69,7 @@ test('new observation with a drawing', async ({ page, phone, touch }) => {
   await phone.signIn();
   await phone.waitUntilSynced();
   await openAssignment(page);
-  const viewport = await openPlan(page);
+  const viewport = await openLevel1Plan(page);
   await getButton(page, 'Draw').tap();
   await getRadio(page, 'Rectangle').tap();
   await touch.drag(await getPointIn(viewport, 0.2, 0.38), await getPointIn(viewport, 0.4, 0.45));

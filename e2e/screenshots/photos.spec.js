@@ -1,20 +1,9 @@
-import { captureState } from '../support/captureState.js';
+import { openObservation, SITE_NAME } from '../support/assignmentSteps.js';
+import { captureAtText, captureState } from '../support/captureState.js';
+import { getButton } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
-import {
-  findViewerImage,
-  getButton,
-  openObservation,
-  takePhoto,
-  waitForCameraFrame,
-} from '../support/photoSteps.js';
+import { findViewerImage, takePhoto, waitForCameraFrame } from '../support/photoSteps.js';
 import { getPointIn } from '../support/touch.js';
-
-const SITE_NAME = 'Harbour Point Offices';
-
-async function captureAtText(page, text, name) {
-  await expect(page.getByText(text)).toBeVisible();
-  await captureState(page, name);
-}
 
 /** Downloads the first photos of the open observation, so that their thumbnails show. */
 async function downloadPhotos(page, photoCount = 2) {

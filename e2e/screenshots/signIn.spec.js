@@ -1,8 +1,9 @@
 import { INSPECTOR_LOGIN, NEW_INSPECTOR_LOGIN } from '../../dev/seed/logins.js';
 import { captureState } from '../support/captureState.js';
+import { getButton, openTab } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
-import { getButton } from '../support/photoSteps.js';
-import { editObservation, holdRequests, openTab } from '../support/workSteps.js';
+import { holdRequests } from '../support/holdRequests.js';
+import { editObservation } from '../support/workSteps.js';
 
 const MAX_FAILED_ATTEMPT_COUNT = 10;
 

@@ -2,18 +2,16 @@ import {
   completeDeletionRequest,
   receiveDeletionRequest,
 } from '../../server/src/services/office/deletionRequests.js';
+import { openAssignment, openObservation, SITE_NAME } from '../support/assignmentSteps.js';
 import { captureState } from '../support/captureState.js';
+import { getButton, goBack, openTab } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
-import { SITE_NAME } from '../support/formSteps.js';
-import { getButton, openObservation, takePhoto } from '../support/photoSteps.js';
+import { holdRequests } from '../support/holdRequests.js';
+import { takePhoto } from '../support/photoSteps.js';
 import {
   addObservation,
   editObservation,
-  goBack,
-  holdRequests,
   keepDraft,
-  openSite,
-  openTab,
   waitUntilToastHides,
 } from '../support/workSteps.js';
 
@@ -59,7 +57,7 @@ test('pending work', async ({ page, phone, server }) => {
   await captureState(page, 'sync-up-to-date');
 
   await openTab(page, 'Assignments');
-  await openSite(page, SITE_NAME);
+  await openAssignment(page);
   await getButton(page, 'Add observation').tap();
   await takePhoto(page);
   await expect(getButton(page, 'Photo 1')).toBeVisible();

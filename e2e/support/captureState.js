@@ -51,3 +51,9 @@ export async function captureState(page, name) {
     expect.soft(await listAccessibilityViolations(page), `axe: ${variant}/${name}`).toEqual([]);
   }
 }
+
+/** Captures the state `name` once `text` is visible. */
+export async function captureAtText(page, text, name) {
+  await expect(page.getByText(text)).toBeVisible();
+  await captureState(page, name);
+}

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { SETTING_KEYS } from '../../dev/preview/settingKeys.js';
 import { INSPECTOR_LOGIN } from '../../dev/seed/logins.js';
+import { openTab } from './controls.js';
 
 const SYNC_TIMEOUT_MS = 60_000;
 
@@ -54,10 +55,10 @@ export async function createPhone({ page, previewUrl, apiUrl }) {
 
   /** From a tab screen: waits for every record and file, then shows the Assignments tab. */
   async function waitUntilSynced() {
-    await page.getByRole('tab', { name: /^Sync/ }).tap();
+    await openTab(page, 'Sync');
     const status = page.getByText(/^(Up to date|Saved work is synced)$/);
     await expect(status).toBeVisible({ timeout: SYNC_TIMEOUT_MS });
-    await page.getByRole('tab', { name: 'Assignments' }).tap();
+    await openTab(page, 'Assignments');
   }
 
   async function setFreeBytes(byteCount) {

@@ -1,15 +1,7 @@
 import { expect } from '@playwright/test';
+import { getButton } from './controls.js';
 
 const HAVE_ENOUGH_DATA = 4;
-
-/** A string `name` must match the whole label. */
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
-/** Opens the form of a seeded observation from the Assignments tab. */
-export async function openObservation(page, siteName, number) {
-  await getButton(page, new RegExp(`^${siteName}`)).tap();
-  await getButton(page, new RegExp(`^Observation ${number},`)).tap();
-}
 
 /** The browser's camera reports that it is ready before its first frame can be captured. */
 export async function waitForCameraFrame(page) {

@@ -1,14 +1,13 @@
 import { expect } from '@playwright/test';
+import { openAssignment } from './assignmentSteps.js';
+import { getButton, getVisible } from './controls.js';
 import { getPointIn } from './touch.js';
 
 const STABLE_FRAME_COUNT = 12;
 
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 export const getPin = (page, number) => getButton(page, new RegExp(`^Pin ${number},`));
 export const getPinTip = (page, number) => getPointIn(getPin(page, number), 0.5, 1);
 
-// Screens below the current one stay in the document, hidden.
-export const getVisible = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 export const getPlanImage = (page) => getVisible(page, 'viewport-image');
 
 /** The screen point of a normalised point of the plan. */
@@ -17,7 +16,7 @@ export const getPlanPoint = (page, x, y) => getPointIn(getPlanImage(page), x, y)
 export const getDistance = (first, second) => Math.hypot(first.x - second.x, first.y - second.y);
 
 /** Waits until the plan has stayed in one position for several frames. */
-export function waitUntilPlanRests(page) {
+export function waitUntilPlanIsStable(page) {
   return getPlanImage(page).evaluate(async (image, requiredCount) => {
     let previousBox;
     for (let stableCount = 0; stableCount < requiredCount;) {
@@ -31,13 +30,13 @@ export function waitUntilPlanRests(page) {
 
 /** From the Assignments tab. */
 export async function openPlanCard(page, siteName, levelLabel) {
-  await getButton(page, new RegExp(`^${siteName}`)).tap();
+  await openAssignment(page, siteName);
   await getButton(page, new RegExp(`^${levelLabel} plan`)).tap();
 }
 
 export async function openPlan(page, siteName, levelLabel) {
   await openPlanCard(page, siteName, levelLabel);
-  await waitUntilPlanRests(page);
+  await waitUntilPlanIsStable(page);
 }
 
 /** Pins take no pointer events, so a test taps their position like a finger. */
