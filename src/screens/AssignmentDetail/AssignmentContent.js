@@ -25,7 +25,9 @@ function EmptyList({ hasObservations, hasPlans }) {
   );
 }
 
-export function AssignmentContent({ assignment, floorPlans, observations }) {
+export function AssignmentContent({ assignment, floorPlans, observations: latestObservations }) {
+  // A pulled page can change every row. Deferred, their render does not block input.
+  const observations = useDeferredValue(latestObservations);
   const listRef = useRef(null);
   const overviewHeightRef = useRef(0);
   const { height: windowHeight } = useWindowDimensions();

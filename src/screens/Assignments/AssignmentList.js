@@ -28,9 +28,11 @@ export function AssignmentList({ assignments, filter, onClearFilter }) {
   const nowMs = useNowMs();
   const [startSync, isRefreshing] = useSyncNow();
   const deferredFilter = useDeferredValue(filter);
+  // A pulled page can change every card. Deferred, their render does not block input.
+  const deferredAssignments = useDeferredValue(assignments);
   const items = useMemo(
-    () => getListItems(assignments, deferredFilter),
-    [assignments, deferredFilter],
+    () => getListItems(deferredAssignments, deferredFilter),
+    [deferredAssignments, deferredFilter],
   );
 
   const renderItem = useCallback(
@@ -64,7 +66,7 @@ export function AssignmentList({ assignments, filter, onClearFilter }) {
   if (items.length === 0) {
     return (
       <ScrollView {...scrollProps} contentContainerStyle={styles.emptyContent}>
-        {assignments.length === 0 ? (
+        {deferredAssignments.length === 0 ? (
           <EmptyState
             icon="clipboard-outline"
             title="No assignments yet."
