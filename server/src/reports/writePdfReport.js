@@ -6,6 +6,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import pMap, { pMapIterable } from 'p-map';
 import PDFDocument from 'pdfkit';
+import { FONT_PATHS } from '../fontPaths.js';
 import { drawContents, drawContentsPageNumbers } from './pdf/contents.js';
 import { drawFooters } from './pdf/footers.js';
 import { readPhoto, readPlanRaster } from './pdf/images.js';
@@ -14,7 +15,6 @@ import { PageFlow } from './pdf/PageFlow.js';
 import { writePlanCrops } from './pdf/planCrops.js';
 import { drawPlanPage } from './pdf/planPage.js';
 import { drawSummary } from './pdf/summary.js';
-import { FONT_PATHS } from './pdf/theme.js';
 
 // Observations whose photos are decoded ahead of drawing. Each concurrent one adds about 25 MB.
 const PREFETCH_OPTIONS = { concurrency: 2, backpressure: 4 };

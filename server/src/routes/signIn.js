@@ -1,13 +1,17 @@
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import express, { Router } from 'express';
 import { findSchemaViolation } from '../apiSchemas.js';
+import { FONT_PATHS } from '../fontPaths.js';
 import { handleErrors } from '../middleware/handleErrors.js';
 import { limitSignInAttempts } from '../middleware/limitSignInAttempts.js';
 import { issueAuthorizationCode } from '../services/sessions.js';
 import { renderSignInPage } from '../views/renderSignInPage.js';
 
-const serveDirectory = (relativePath) =>
-  express.static(fileURLToPath(new URL(relativePath, import.meta.url)), { maxAge: '1d' });
+const PUBLIC_DIRECTORY = fileURLToPath(new URL('../views/public', import.meta.url));
+
+const serveFont = (fontPath) => (request, response) =>
+  response.sendFile(path.basename(fontPath), { root: path.dirname(fontPath), maxAge: '1d' });
 
 const readText = (value) => (typeof value === 'string' ? value : '');
 
@@ -35,8 +39,10 @@ function readParameters(redirectUris, source) {
 
 export function createSignInAssetsRouter() {
   return Router()
-    .use('/auth/assets/fonts', serveDirectory('../../assets/fonts'))
-    .use('/auth/assets', serveDirectory('../views/public'));
+    .get('/auth/assets/fonts/Inter-Regular.ttf', serveFont(FONT_PATHS.regular))
+    .get('/auth/assets/fonts/Inter-SemiBold.ttf', serveFont(FONT_PATHS.semiBold))
+    .get('/auth/assets/fonts/Inter-Bold.ttf', serveFont(FONT_PATHS.bold))
+    .use('/auth/assets', express.static(PUBLIC_DIRECTORY, { maxAge: '1d' }));
 }
 
 /** The hosted sign-in page. It answers with HTML, also when it fails. */

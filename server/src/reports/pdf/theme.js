@@ -1,15 +1,3 @@
-import { fileURLToPath } from 'node:url';
-
-const getFontPath = (name) =>
-  fileURLToPath(new URL(`../../../assets/fonts/${name}.ttf`, import.meta.url));
-
-export const FONT_PATHS = {
-  regular: getFontPath('Inter-Regular'),
-  semiBold: getFontPath('Inter-SemiBold'),
-  bold: getFontPath('Inter-Bold'),
-  emoji: getFontPath('NotoEmoji-Regular'),
-};
-
 export const COLORS = {
   background: '#F4F6F9',
   surface: '#FFFFFF',
