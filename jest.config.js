@@ -36,5 +36,6 @@ export default {
     createProject({ name: 'ios', platform: 'ios', directories: ['test/acceptance'] }),
     createProject({ name: 'android', platform: 'android', directories: ['test/acceptance'] }),
   ],
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };
