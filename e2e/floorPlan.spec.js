@@ -79,8 +79,7 @@ test.describe('on a plan without pins', () => {
     await page.getByRole('radio', { name: 'Rectangle' }).tap();
 
     await touch.drag(...corners);
-    // Chromium ignores a tap that closely follows a fast drag.
-    await getButton(page, 'Save').click();
+    await getButton(page, 'Save').tap();
     await saveConditionForm(page, TITLE);
 
     const [{ points }] = (await selectSavedRow(server)).drawing;

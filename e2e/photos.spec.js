@@ -64,8 +64,7 @@ test('markup reaches the database in the coordinates of the photo', async ({
   await page.getByRole('radio', { name: 'Green' }).tap();
 
   await touch.drag(await getPointIn(image, 0.25, 0.2), await getPointIn(image, 0.75, 0.6));
-  // Chromium spends the first tap after a fast drag on stopping its fling.
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Save').tap();
 
   const selectGreenShapes = () =>
     server.query(`SELECT shape FROM photos, jsonb_array_elements(drawing) AS shape

@@ -25,7 +25,6 @@ async function zoomIn(page, touch) {
   await waitUntilPlanIsStable(page);
 }
 
-// Chromium ignores a tap that closely follows a fast drag, so the controls are clicked.
 async function drawShape(page, touch, { tool, color, points }) {
   await page.getByRole('radio', { name: tool }).click();
   await page.getByRole('radio', { name: color }).click();

@@ -73,8 +73,7 @@ test('new observation with a drawing', async ({ page, phone, touch }) => {
   await getButton(page, 'Draw').tap();
   await getRadio(page, 'Rectangle').tap();
   await touch.drag(await getPointIn(viewport, 0.2, 0.38), await getPointIn(viewport, 0.4, 0.45));
-  // Chromium uses the first tap after a drag to stop the fling.
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Save').tap();
   await captureAtText(page, 'Edit on plan', 'observation-new-with-drawing');
 });
 

@@ -1,4 +1,5 @@
 const LONG_PRESS_DURATION_MS = 800;
+const REST_DURATION_MS = 150;
 const MOVE_STEP_COUNT = 8;
 
 const interpolatePoint = (from, to, fraction) => ({
@@ -22,6 +23,15 @@ export async function createTouch(page) {
       touchPoints: points.map((point, id) => ({ ...point, id })),
     });
 
+  /** Timed in the page, so that the page's own timers fire first however busy it is. */
+  async function holdAndRelease(durationMs) {
+    await page.evaluate(
+      (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+      durationMs,
+    );
+    await dispatchTouches('touchEnd', []);
+  }
+
   /** Each keyframe lists one point per finger. */
   async function moveFingers(...keyframes) {
     await dispatchTouches('touchStart', keyframes[0]);
@@ -33,17 +43,13 @@ export async function createTouch(page) {
         await dispatchTouches('touchMove', points);
       }
     }
-    await dispatchTouches('touchEnd', []);
+    // A finger lifted while moving starts a fling, and Chromium uses the next tap only to stop it.
+    await holdAndRelease(REST_DURATION_MS);
   }
 
   async function longPress(point) {
     await dispatchTouches('touchStart', [point]);
-    // Timed in the page, so that the recogniser's own timer fires first however busy the page is.
-    await page.evaluate(
-      (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
-      LONG_PRESS_DURATION_MS,
-    );
-    await dispatchTouches('touchEnd', []);
+    await holdAndRelease(LONG_PRESS_DURATION_MS);
   }
 
   function pinch({ x, y }, fromDistancePx, toDistancePx) {
